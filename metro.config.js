@@ -1,0 +1,18 @@
+const {getDefaultConfig} = require('expo/metro-config');
+const {withNativeWind} = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// Kysely's ES module build has an import() that Metro can't follow, so take its CommonJS build.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    name === 'kysely' ? {...context, isESMImport: false} : context,
+    name,
+    platform,
+  );
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

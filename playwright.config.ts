@@ -1,0 +1,20 @@
+import {defineConfig} from '@playwright/test';
+
+import {chromiumOptions} from './dev/chromium';
+
+export default defineConfig({
+  testDir: 'test/journeys',
+  testMatch: '*.journey.ts',
+  tsconfig: 'tsconfig.json',
+  globalSetup: './test/support/buildPreview.ts',
+  fullyParallel: true,
+  workers: '100%',
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {
+    viewport: {width: 360, height: 640},
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+  },
+});
