@@ -1,0 +1,77 @@
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+
+/** A calendar day in the shop's time zone, such as "2026-12-31". Days compare as text. */
+export type Day = string;
+/** A moment, in ISO 8601 and UTC, with milliseconds. Instants compare as text. */
+export type Instant = string;
+
+/** Both ends are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+const DAY_MS = 86_400_000;
+
+// Making a formatter takes milliseconds on a phone, so each zone's is kept.
+const calendars = new Map<string, Intl.DateTimeFormat>();
+
+function calendarOf(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    calendarOf(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The day that the calendar on the shop's wall shows at a moment. */
+export function dayAt(moment: Date | Instant, timeZone: string): Day {
+  const calendar = calendars.get(timeZone) ?? calendarOf(timeZone);
+  calendars.set(timeZone, calendar);
+  const parts = Object.fromEntries(
+    calendar
+      .formatToParts(new Date(moment))
+      .map(part => [part.type, part.value]),
+  );
+  return `${parts.year}-${parts.month}-${parts.day}`;
+}
+
+export function daysBetween(earlier: Day, later: Day): number {
+  return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+}
+
+export function addDays(day: Day, count: number): Day {
+  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Midnight on the phone's own clock, which is how date pickers take a day. */
+export function toLocalDate(day: Day): Date {
+  return parseISO(day);
+}
+
+export function fromLocalDate(date: Date): Day {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+export function monthOf(day: Day): Period {
+  return {
+    from: `${day.slice(0, 7)}-01`,
+    to: fromLocalDate(endOfMonth(toLocalDate(day))),
+  };
+}
+
+export function monthBefore(day: Day): Period {
+  return monthOf(addDays(monthOf(day).from, -1));
+}

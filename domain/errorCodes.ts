@@ -1,0 +1,20 @@
+/** Why the server refused. The app has a message for each. */
+export type ErrorCode =
+  | 'invalid'
+  | 'unauthorized'
+  | 'forbidden'
+  | 'not_found'
+  | 'too_large'
+  | 'too_many_requests'
+  | 'unavailable'
+  | 'server_error'
+  | 'bad_phone'
+  | 'wrong_code'
+  | 'code_expired'
+  | 'locked'
+  | 'already_in_shop';
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+}

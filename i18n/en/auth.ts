@@ -1,0 +1,20 @@
+export const auth = {
+  tagline:
+    "Your shop's credit book, cashbook and stock. It works without signal.",
+  phoneHint: "We'll text you a six-digit code.",
+  sendCode: 'Send code',
+  country: 'Country',
+  countryPK: 'Pakistan',
+  countryIN: 'India',
+  countryBD: 'Bangladesh',
+  countryNP: 'Nepal',
+  countryLK: 'Sri Lanka',
+  countryOther: 'For another country, type the number with + and its code.',
+  codeTitle: 'Enter the code',
+  codeSentTo: 'We sent it to {{phone}}',
+  code: 'Six-digit code',
+  codeShort: 'Enter all six digits',
+  signIn: 'Sign in',
+  resendIn: 'You can ask for a new code in {{seconds}} s',
+  resend: 'Send a new code',
+};

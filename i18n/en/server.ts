@@ -1,0 +1,16 @@
+export const server = {
+  unreachable: "Can't connect, try again",
+  invalid: "The server didn't accept that. Check it and try again.",
+  unauthorized: 'Please sign in again',
+  forbidden: "The owner hasn't allowed you to do this",
+  not_found: 'That is no longer there',
+  too_large: 'That is too large to send',
+  too_many_requests: 'Too many tries. Please wait a while.',
+  unavailable: 'The server is busy. Try again in a minute.',
+  server_error: 'Something went wrong on the server. Please try again.',
+  bad_phone: 'Check the phone number',
+  wrong_code: "That isn't the code. Check the message and try again.",
+  code_expired: 'That code no longer works. Ask for a new one.',
+  locked: 'Too many wrong codes. Try again in 10 minutes.',
+  already_in_shop: 'This number already belongs to a shop',
+};

@@ -1,0 +1,7 @@
+export const tabs = {
+  home: 'Home',
+  parties: 'Parties',
+  items: 'Items',
+  cashbook: 'Cashbook',
+  more: 'More',
+};
