@@ -1,0 +1,58 @@
+import {dayAt, type Day} from '@domain/days';
+import type {Membership} from '@domain/members';
+import type {OpenDatabase} from '@/services/database';
+import {idMaker} from './ids';
+import {BOOK_MIGRATIONS} from './migrations';
+import {connect} from './sqlite';
+import {storeRecords} from './store/storeRecords';
+import type {BookTables, Db} from './tables';
+
+/** One member's books, open on this phone. Every read and save takes this. */
+export interface Books {
+  db: Db;
+  shopId: string;
+  memberId: string;
+  billLetter: string;
+  timeZone: string;
+  now(): Date;
+  today(): Day;
+  newId(): string;
+  /** Each is called once a save is on disk. */
+  saveListeners: Set<() => void>;
+}
+
+export interface BookServices {
+  openDatabase: OpenDatabase;
+  now(): Date;
+  randomBytes(count: number): Uint8Array;
+}
+
+/** Each member has a file of their own, so signing out loses nothing and the next number sees none of it. */
+export async function openBooks(
+  {openDatabase, now, randomBytes}: BookServices,
+  {member, shop, billLetter}: Membership,
+): Promise<Books> {
+  const db = await connect<BookTables>(
+    await openDatabase(`books-${member.id}.db`),
+    BOOK_MIGRATIONS,
+  );
+  const isNew = !(await db.selectFrom('shops').select('id').executeTakeFirst());
+  if (isNew)
+    await db
+      .transaction()
+      .execute(tx =>
+        storeRecords(tx, [{table: 'shops', record: shop}], shop.timeZone),
+      );
+
+  return {
+    db,
+    shopId: shop.id,
+    memberId: member.id,
+    billLetter,
+    timeZone: shop.timeZone,
+    now,
+    today: () => dayAt(now(), shop.timeZone),
+    newId: idMaker(randomBytes),
+    saveListeners: new Set(),
+  };
+}

@@ -1,0 +1,17 @@
+import {Refusal} from '@i18n/refusal';
+import type {Books} from './books';
+import {readPartyBalance} from './parties';
+import {save} from './save';
+
+/** Hides a party that has nothing due. Its record and entries stay. */
+export async function deleteParty(
+  books: Books,
+  partyId: string,
+): Promise<void> {
+  const {party, balance} = await readPartyBalance(books.db, partyId);
+  if (balance !== 0) throw new Refusal('parties.settleToDelete');
+  await save(books, 'parties', {
+    ...party,
+    deletedAt: books.now().toISOString(),
+  });
+}

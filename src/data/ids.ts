@@ -1,0 +1,8 @@
+import {v7} from 'uuid';
+
+/** Makes time-ordered ids, which keep SQLite's indexes compact as a book grows. */
+export function idMaker(
+  randomBytes: (count: number) => Uint8Array,
+): () => string {
+  return () => v7({random: randomBytes(16)});
+}

@@ -1,0 +1,5 @@
+import type {Migration} from '../sqlite';
+import {books} from './001-books';
+
+/** A file's format version is the count of these that it has had. A released one is never edited. */
+export const BOOK_MIGRATIONS: Migration[] = [books];

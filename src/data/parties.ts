@@ -1,0 +1,123 @@
+import {sql} from 'kysely';
+
+import {
+  ageBalance,
+  ageingHorizon,
+  type Ageing,
+  type Posting,
+} from '@domain/ageing';
+import {isAdvance, isHidden} from '@domain/balances';
+import type {Day} from '@domain/days';
+import {groupBy} from '@domain/groupBy';
+import type {Paisa} from '@domain/money';
+import type {Party} from '@domain/records';
+import type {Books} from './books';
+import type {BookTables, Db} from './tables';
+
+export interface PartySummary extends Omit<BookTables['parties'], 'body'> {
+  balance: Paisa;
+  /** Signed as the balance is. */
+  pastDue: Paisa;
+  lastEntryDate: Day | null;
+  /** Another party has the same name, so show the number too. */
+  sharesName: boolean;
+}
+
+export interface PartyAccount extends Pick<Ageing, 'buckets' | 'pastDue'> {
+  party: Party;
+  balance: Paisa;
+}
+
+const BALANCE = sql<Paisa>`openingBalance + coalesce(partyTotals.amount, 0)`.as(
+  'balance',
+);
+
+/** The postings that are still within their party's credit days, by party. */
+async function readPostingsNotYetDue(
+  db: Db,
+  today: Day,
+): Promise<Map<string, Posting[]>> {
+  const firstDay = sql`date(${today}, -creditDays || ' days')`;
+  const {rows} = await sql<Posting & {partyId: string}>`
+    select entries.partyId, entries.id as entryId, date, partyEffect as amount
+    from parties
+    cross join partyTotals on partyTotals.partyId = parties.id and lastEntryDate >= ${firstDay}
+    cross join entries on entries.partyId = parties.id and date >= ${firstDay}
+    where partyEffect != 0
+    order by date
+  `.execute(db);
+  return groupBy(rows, row => row.partyId);
+}
+
+/** Every party that is not hidden, by name, with its balance today. */
+export function listParties(books: Books): Promise<PartySummary[]> {
+  const today = books.today();
+  return books.db.connection().execute(async db => {
+    const rows = await db
+      .selectFrom('parties')
+      .leftJoin('partyTotals', 'partyId', 'id')
+      .select([
+        'id',
+        'name',
+        'nameKey',
+        'phone',
+        'type',
+        'creditDays',
+        'openingBalance',
+        'openingDate',
+        'deletedAt',
+        'lastEntryDate',
+        BALANCE,
+      ])
+      .orderBy('nameKey')
+      .execute();
+    const recent = await readPostingsNotYetDue(db, today);
+
+    const shown = rows.filter(row => !isHidden(row, row.balance));
+    return shown.map((row, at) => {
+      const isOwed = row.balance !== 0 && !isAdvance(row.type, row.balance);
+      return Object.assign(row, {
+        pastDue: isOwed
+          ? ageBalance(row, row.balance, recent.get(row.id) ?? [], today)
+              .pastDue
+          : 0,
+        sharesName:
+          shown[at - 1]?.nameKey === row.nameKey ||
+          shown[at + 1]?.nameKey === row.nameKey,
+      });
+    });
+  });
+}
+
+export async function readPartyBalance(
+  db: Db,
+  partyId: string,
+): Promise<Pick<PartyAccount, 'party' | 'balance'>> {
+  const {body, balance} = await db
+    .selectFrom('parties')
+    .leftJoin('partyTotals', 'partyId', 'id')
+    .select(['body', BALANCE])
+    .where('id', '=', partyId)
+    .executeTakeFirstOrThrow();
+  return {party: JSON.parse(body), balance};
+}
+
+/** One party with its balance and ageing today. */
+export function readPartyAccount(
+  books: Books,
+  partyId: string,
+): Promise<PartyAccount> {
+  const today = books.today();
+  return books.db.connection().execute(async db => {
+    const {party, balance} = await readPartyBalance(db, partyId);
+    const postings = await db
+      .selectFrom('entries')
+      .select(['id as entryId', 'date', 'partyEffect as amount'])
+      .where('partyId', '=', partyId)
+      .where('date', '>=', ageingHorizon(party, today))
+      .orderBy('date')
+      .execute();
+    const {buckets, pastDue} = ageBalance(party, balance, postings, today);
+    return {party, balance, buckets, pastDue};
+  });
+}

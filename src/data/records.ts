@@ -1,0 +1,36 @@
+import type {Records, Table} from '@domain/records';
+import {anyOf} from './sql';
+import type {Db} from './tables';
+
+export function fromBodies<R>(rows: {body: string}[]): R[] {
+  return rows.map(row => JSON.parse(row.body));
+}
+
+/** The records that the books have of those asked for, by id. */
+export async function readRecords<T extends Table>(
+  db: Db,
+  table: T,
+  ids: Iterable<string>,
+): Promise<Map<string, Records[T]>> {
+  const rows = await db
+    .selectFrom<Table>(table)
+    .select('body')
+    .where('id', 'in', anyOf(ids))
+    .execute();
+  return new Map(
+    fromBodies<Records[T]>(rows).map(record => [record.id, record]),
+  );
+}
+
+export async function readRecord<T extends Table>(
+  db: Db,
+  table: T,
+  id: string,
+): Promise<Records[T]> {
+  const row = await db
+    .selectFrom<Table>(table)
+    .select('body')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return JSON.parse(row.body);
+}

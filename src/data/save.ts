@@ -1,0 +1,157 @@
+import {groupBy} from '@domain/groupBy';
+import type {
+  Change,
+  Entry,
+  Records,
+  Stamp,
+  Table,
+  Unsaved,
+  UnsavedChange,
+} from '@domain/records';
+import {RECORD_SCHEMAS} from '@domain/schemas';
+import {Refusal} from '@i18n/refusal';
+import {takeBillNo} from './billNumbers';
+import type {Books} from './books';
+import {readRecord, readRecords} from './records';
+import {inBatches} from './sql';
+import {storeRecords} from './store/storeRecords';
+import type {Db} from './tables';
+import {keepVersions} from './versions';
+
+type AnyRecord = Records[Table];
+
+async function readCurrent(
+  tx: Db,
+  changes: readonly UnsavedChange[],
+): Promise<Map<string, AnyRecord>> {
+  const current = new Map<string, AnyRecord>();
+  for (const [table, ofTable] of groupBy(changes, change => change.table)) {
+    const found = await readRecords(
+      tx,
+      table,
+      ofTable.map(change => change.record.id),
+    );
+    found.forEach((record, id) => current.set(id, record));
+  }
+  return current;
+}
+
+/** A void entry stays void, and a sale takes its number when it is first saved. */
+async function settleEntry(
+  tx: Db,
+  books: Books,
+  entry: Unsaved<Entry>,
+  current?: Entry,
+): Promise<Unsaved<Entry>> {
+  if (current?.status === 'void' && entry.status !== 'void')
+    throw new Refusal('problems.alreadyVoid');
+  if (entry.kind !== 'sale' || entry.billNo !== null) return entry;
+  return {
+    ...entry,
+    billNo: current?.billNo ?? (await takeBillNo(tx, books.billLetter)),
+  };
+}
+
+function stamp(books: Books, current?: Stamp): Stamp {
+  // A version is always later than the one before it, even if the clock was set back.
+  const earliest = current ? Date.parse(current.updatedAt) + 1 : 0;
+  return {
+    updatedAt: new Date(
+      Math.max(books.now().getTime(), earliest),
+    ).toISOString(),
+    createdBy: current?.createdBy ?? books.memberId,
+    updatedBy: books.memberId,
+    versionId: books.newId(),
+  };
+}
+
+/** The record's next version, or null if nothing in it has changed. */
+async function nextVersion(
+  tx: Db,
+  books: Books,
+  change: UnsavedChange,
+  current?: AnyRecord,
+): Promise<Change | null> {
+  const schema = RECORD_SCHEMAS[change.table];
+  const fields = schema.parse(
+    change.table === 'entries'
+      ? await settleEntry(
+          tx,
+          books,
+          change.record,
+          current as Entry | undefined,
+        )
+      : change.record,
+  );
+  if (
+    current &&
+    JSON.stringify(schema.parse(current)) === JSON.stringify(fields)
+  )
+    return null;
+  return {
+    table: change.table,
+    record: {...fields, ...stamp(books, current)},
+  } as Change;
+}
+
+/**
+ * Saves new or edited records, each named once: all of them or none. One transaction writes the
+ * records, their history, the cached figures and the outbox. Saving the same thing twice adds nothing.
+ */
+export async function saveAll(
+  books: Books,
+  changes: readonly UnsavedChange[],
+): Promise<void> {
+  await books.db.transaction().execute(async tx => {
+    const current = await readCurrent(tx, changes);
+    const saved: Change[] = [];
+    for (const change of changes) {
+      const version = await nextVersion(
+        tx,
+        books,
+        change,
+        current.get(change.record.id),
+      );
+      if (version) saved.push(version);
+    }
+
+    await storeRecords(tx, saved, books.timeZone);
+    await keepVersions(
+      tx,
+      saved.map(({record}) => ({record, superseded: false})),
+    );
+    const ops = saved.map(({table, record}) => ({
+      id: record.versionId,
+      tableName: table,
+      recordId: record.id,
+      baseUpdatedAt: current.get(record.id)?.updatedAt ?? null,
+      payload: JSON.stringify(record),
+    }));
+    await inBatches(ops, batch => tx.insertInto('outbox').values(batch));
+  });
+  books.saveListeners.forEach(listener => listener());
+}
+
+/** Saves one record, and gives it as it now stands. */
+export async function save<T extends Table>(
+  books: Books,
+  table: T,
+  record: Unsaved<Records[T]>,
+): Promise<Records[T]> {
+  const change = {table, record} as unknown as UnsavedChange;
+  await saveAll(books, [change]);
+  return readRecord(books.db, table, change.record.id);
+}
+
+/** Changes some fields of a record, and leaves the rest as they stand now. */
+export async function amend<T extends Table>(
+  books: Books,
+  table: T,
+  id: string,
+  fields: Partial<Unsaved<Records[T]>>,
+): Promise<Records[T]> {
+  return save(books, table, {
+    ...(await readRecord(books.db, table, id)),
+    ...fields,
+  });
+}

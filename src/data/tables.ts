@@ -1,0 +1,81 @@
+import type {Generated, Kysely} from 'kysely';
+
+import type {Day, Instant} from '@domain/days';
+import type {Paisa} from '@domain/money';
+import type {Entry, Party, Table} from '@domain/records';
+import type {Stock, StockMove} from '@domain/stock';
+import type {WalletMove} from '@domain/wallets';
+
+/** `body` is the whole record as JSON. Other columns repeat the parts that queries need. */
+interface RecordRow {
+  id: string;
+  body: string;
+}
+
+export interface BookTables {
+  shops: RecordRow;
+  wallets: RecordRow;
+  items: RecordRow & {nameKey: string};
+  parties: RecordRow &
+    Pick<
+      Party,
+      | 'name'
+      | 'phone'
+      | 'type'
+      | 'creditDays'
+      | 'openingBalance'
+      | 'openingDate'
+      | 'deletedAt'
+    > & {nameKey: string};
+  entries: RecordRow &
+    Pick<
+      Entry,
+      | 'date'
+      | 'createdAt'
+      | 'kind'
+      | 'status'
+      | 'partyId'
+      | 'walletId'
+      | 'toWalletId'
+      | 'total'
+      | 'paid'
+    > & {
+      billNoKey: string | null;
+      partyEffect: Paisa;
+      /** The bill number, lines and note, as `searchKey` gives them. */
+      searchText: string;
+    };
+  attachments: RecordRow & {entryId: string};
+
+  /** Every version of every record. A superseded one lost to another phone's. */
+  versions: {
+    recordId: string;
+    versionId: string;
+    updatedAt: Instant;
+    superseded: 0 | 1;
+    body: string;
+  };
+  outbox: {
+    seq: Generated<number>;
+    id: string;
+    tableName: Table;
+    recordId: string;
+    baseUpdatedAt: Instant | null;
+    payload: string;
+    tries: Generated<number>;
+  };
+  keptValues: {key: string; value: string};
+
+  // The rest is derived from entries, in the transaction that stores them.
+  // The party and wallet amounts leave opening balances out.
+  partyTotals: {partyId: string; amount: Paisa; lastEntryDate: Day | null};
+  walletTotals: {walletId: string; amount: Paisa};
+  walletDays: WalletMove & {date: Day};
+  stockMoves: StockMove;
+  /** An item's stock at the end of each day on which it moved. */
+  stockDays: Stock & {itemId: string; date: Day};
+  stockTotals: Stock & {itemId: string};
+}
+
+/** The books' database, or a transaction on it. */
+export type Db = Kysely<BookTables>;
