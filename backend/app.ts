@@ -1,0 +1,42 @@
+import rateLimit from '@fastify/rate-limit';
+import {
+  fastify,
+  type FastifyInstance,
+  type FastifyServerOptions,
+} from 'fastify';
+import {sql} from 'kysely';
+
+import {answerError, HttpError} from './errors';
+import type {Parts} from './parts';
+import {accountRoutes} from './routes/account';
+import {authRoutes} from './routes/auth';
+
+/** The whole API, on whatever parts it is handed. */
+export async function buildApp(
+  parts: Parts,
+  logger: FastifyServerOptions['logger'] = false,
+): Promise<FastifyInstance> {
+  // Only a proxy on this machine or a private network may say whose request it is.
+  const app = fastify({logger, trustProxy: 'loopback, uniquelocal'});
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new HttpError(404, 'not_found', 'No such route');
+  });
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: () =>
+      new HttpError(
+        429,
+        'too_many_requests',
+        'Too many requests. Try again in a minute',
+      ),
+  });
+
+  app.get('/health', async () => {
+    await sql`select 1`.execute(parts.db);
+    return {ok: true};
+  });
+  authRoutes(app, parts);
+  accountRoutes(app, parts);
+  return app;
+}

@@ -1,0 +1,37 @@
+import {buildApp} from './app';
+import {migrate} from './migrations';
+import {connectPostgres} from './postgres';
+import {readSettings} from './settings';
+import {smsByMail} from './sms';
+import {createVault} from './vault';
+
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const db = connectPostgres(settings.DATABASE_URL);
+  await migrate(db).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `The database at DATABASE_URL cannot be used: ${error.message || error.code}`,
+    );
+  });
+
+  const app = await buildApp(
+    {
+      db,
+      vault: createVault(settings.DATA_KEY),
+      sendSms: smsByMail(settings),
+      now: () => new Date(),
+    },
+    {level: 'warn'},
+  );
+  app.addHook('onClose', () => db.destroy());
+  process.once('SIGINT', () => app.close());
+  process.once('SIGTERM', () => app.close());
+  console.log(
+    `Jamabaki is serving on ${await app.listen({host: settings.HOST, port: settings.PORT})}`,
+  );
+}
+
+serve().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

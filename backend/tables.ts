@@ -1,0 +1,54 @@
+import type {Generated, Kysely} from 'kysely';
+
+import type {Instant} from '@domain/days';
+import type {Member} from '@domain/members';
+import type {Table} from '@domain/records';
+
+export interface ServerTables {
+  /** One row a number, kept between codes so that the counts outlive them. */
+  signInCodes: {
+    phone: string;
+    codeHash: string | null;
+    expiresAt: Instant | null;
+    wrongTries: Generated<number>;
+    lockedUntil: Instant | null;
+    requests: Generated<number>;
+    requestsSince: Instant | null;
+  };
+  users: {id: string; phone: string; createdAt: Instant};
+  /** A signed-in phone. It is given a member and a bill letter when it first asks who it is. */
+  sessions: {
+    id: string;
+    tokenHash: string;
+    userId: string;
+    memberId: string | null;
+    billLetter: string | null;
+    createdAt: Instant;
+  };
+  /** Writers take turns by updating this row. */
+  shops: {
+    id: string;
+    revision: number;
+    lettersGiven: Generated<number>;
+    createdAt: Instant;
+  };
+  members: Pick<Member, 'id' | 'shopId' | 'name' | 'role' | 'status'> & {
+    userId: string;
+    /** JSON. */
+    perms: string;
+    createdAt: Instant;
+  };
+  /** Every version of every record, numbered by the shop's revision. `body` is encrypted JSON. */
+  changes: {
+    shopId: string;
+    revision: number;
+    opId: string;
+    tableName: Table;
+    recordId: string;
+    superseded: 0 | 1;
+    body: Buffer;
+  };
+}
+
+/** The server's database, or a transaction on it. */
+export type Store = Kysely<ServerTables>;
