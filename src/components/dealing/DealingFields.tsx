@@ -1,0 +1,135 @@
+import type {ReactNode} from 'react';
+import {useWatch, type UseFormReturn} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {dealingFields, owedAgainst} from '@domain/dealings';
+import {partyEffect} from '@domain/entries';
+import {amountField} from '@domain/fields';
+import {plainAmount, type Paisa} from '@domain/money';
+import type {Entry, Party, Wallet} from '@domain/records';
+import {useCan, useFormat} from '@/hooks/useBooks';
+import {useWords} from '@/hooks/useWords';
+import {DayField} from '../form/DayField';
+import {AmountField, ChoiceField, LineField} from '../form/fields';
+import {BalanceAfter} from '../ledger/BalanceAfter';
+import {BeforeOpeningNotice} from '../ledger/BeforeOpeningNotice';
+import type {Choice} from '../ui/Chips';
+import {TextButton} from '../ui/TextButton';
+import type {DatedDealing, TypedDealing} from './dealingForm';
+
+interface Props {
+  form: UseFormReturn<TypedDealing, unknown, DatedDealing>;
+  party: Party;
+  /** The party's balance without this dealing. */
+  balance: Paisa;
+  wallets: Wallet[];
+  /** The entry being edited. Its kind can't change, so money stays money and goods stay goods. */
+  editing?: Entry;
+  autoFocus?: boolean;
+}
+
+/** The fields of "You gave" and "You got", with the balance that they would leave. */
+export function DealingFields({
+  form: {control, setValue},
+  party,
+  balance,
+  wallets,
+  editing,
+  autoFocus,
+}: Props): ReactNode {
+  const t = useWords();
+  const can = useCan();
+  const format = useFormat();
+  const [direction, typedAmount, means, date] = useWatch({
+    control,
+    name: ['direction', 'amount', 'means', 'date'],
+  });
+  const amount = amountField.safeParse(typedAmount).data ?? 0;
+  const effect = partyEffect({
+    ...dealingFields({direction, amount, means, goods: '', reference: ''}, ''),
+    status: 'active',
+  });
+  const owed = owedAgainst(direction, balance);
+  const wallet = wallets.find(each => each.id === means);
+
+  function meansOffered(): Choice<string>[] {
+    const money = wallets.map(each => ({value: each.id, label: each.name}));
+    const inKind = [{value: 'goods', label: t('ledger.goods')}];
+    if (can('letBalanceGo') && (owed > 0 || means === 'discount'))
+      inKind.push({value: 'discount', label: t('ledger.discount')});
+    if (!editing) return [...money, ...inKind];
+    return editing.reason === null ? money : inKind;
+  }
+
+  const wholeBalance = owed > 0 && typedAmount === '' && (
+    <TextButton
+      label={t('dealings.wholeBalance', {amount: format.amount(owed)})}
+      onPress={() =>
+        setValue('amount', plainAmount(owed), {
+          shouldDirty: true,
+          shouldValidate: true,
+        })
+      }
+    />
+  );
+
+  return (
+    <>
+      <AmountField
+        large
+        hideLabel
+        autoFocus={autoFocus}
+        control={control}
+        name="amount"
+        label={t('common.amount')}
+        after={wholeBalance}
+      />
+      <ChoiceField
+        hideLabel
+        control={control}
+        name="means"
+        label={t('dealings.means')}
+        choices={meansOffered()}
+      />
+      {means === 'goods' && (
+        <LineField
+          hideLabel
+          control={control}
+          name="goods"
+          label={t('dealings.goods')}
+          placeholder={t('dealings.goods')}
+          hint={t('dealings.goodsHint')}
+        />
+      )}
+      {wallet && (wallet.kind !== 'cash' || Boolean(editing?.billNo)) && (
+        <LineField
+          hideLabel
+          control={control}
+          name="reference"
+          label={t('dealings.reference')}
+          placeholder={t('dealings.reference')}
+          autoCapitalize="characters"
+        />
+      )}
+      <View className="flex-row gap-3">
+        <DayField
+          hideLabel
+          control={control}
+          name="date"
+          label={t('common.date')}
+        />
+        <View className="flex-1">
+          <LineField
+            hideLabel
+            control={control}
+            name="note"
+            label={t('dealings.privateNote')}
+            placeholder={t('dealings.privateNote')}
+          />
+        </View>
+      </View>
+      <BeforeOpeningNotice party={party} date={date} />
+      <BalanceAfter name={party.name} balance={balance + effect} />
+    </>
+  );
+}

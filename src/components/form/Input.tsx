@@ -1,0 +1,86 @@
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useContext, useState, type ReactNode, type Ref} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+
+import {colors} from '@/theme/colors';
+import {Directed, useLayoutDirection} from '../ui/Directed';
+import {InSheetContext} from '../ui/Sheet';
+import {FieldFrame, type FrameProps} from './FieldFrame';
+
+export interface InputProps
+  extends FrameProps, Omit<TextInputProps, 'style' | 'className'> {
+  ref?: Ref<TextInput>;
+  /** Inside the box, before the text. */
+  before?: ReactNode;
+  after?: ReactNode;
+  /** For the amount that a form is about. */
+  large?: boolean;
+  /** For a phone number or an address, which read from the left in every language. */
+  alwaysLtr?: boolean;
+}
+
+export function Input({
+  label,
+  hideLabel,
+  hint,
+  error,
+  before,
+  after,
+  large,
+  alwaysLtr,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  const layout = useLayoutDirection();
+  const direction = alwaysLtr ? 'ltr' : layout;
+  const Box = (
+    useContext(InSheetContext) ? BottomSheetTextInput : TextInput
+  ) as typeof TextInput;
+  const restingBorder = focused ? 'border-accent' : 'border-border';
+
+  return (
+    <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
+      <Directed
+        direction={direction}
+        className={`flex-row items-center gap-2.5 rounded-xl border bg-white px-4 ${error ? 'border-bad' : restingBorder}`}>
+        {before}
+        <Box
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent.DEFAULT}
+          maxFontSizeMultiplier={1.5}
+          style={[styles.text, large && styles.large, styles[direction]]}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {after}
+      </Directed>
+    </FieldFrame>
+  );
+}
+
+// The sheet's input takes no classes.
+const styles = StyleSheet.create({
+  text: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 54,
+    paddingHorizontal: 0,
+    paddingVertical: 8,
+    fontSize: 16,
+    color: colors.ink,
+  },
+  // iOS mirrors an input's alignment in a right-to-left layout and Android does not, so its own layout is fixed.
+  ltr: {direction: 'ltr', writingDirection: 'ltr', textAlign: 'left'},
+  rtl: {direction: 'ltr', writingDirection: 'rtl', textAlign: 'right'},
+  large: {minHeight: 62, fontSize: 26, fontWeight: '700'},
+});

@@ -1,0 +1,62 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import {useState, type ReactNode} from 'react';
+
+import {useServices} from '@/hooks/useServices';
+import {useTask} from '@/hooks/useTask';
+import {useWords} from '@/hooks/useWords';
+import type {PhotoSize, PhotoSource} from '@/services/photos';
+import {showFailure} from '@/store/toast';
+import {RowGroup} from '../ui/Card';
+import {MenuRow} from '../ui/MenuRow';
+import {Notice} from '../ui/Notice';
+import {TextButton} from '../ui/TextButton';
+import {keepPhoto} from './keepPhoto';
+
+interface Props {
+  sizes: PhotoSize[];
+  onKept(storagePath: string): void;
+}
+
+/** Offers the camera and the gallery, and stores the photo that is chosen. */
+export function PhotoSources({sizes, onKept}: Props): ReactNode {
+  const t = useWords();
+  const services = useServices();
+  const [refused, setRefused] = useState(false);
+
+  const pick = useTask(
+    async (source: PhotoSource) => {
+      const picked = await services.camera.pick(source);
+      if (picked === 'refused') setRefused(true);
+      else if (picked !== 'cancelled')
+        onKept(await keepPhoto(services, picked.uri, sizes));
+    },
+    error => showFailure(error, 'problems.photoFailed'),
+  );
+
+  return (
+    <>
+      {refused && (
+        <Notice wash="late" icon={CameraOff} text={t('photos.cameraRefused')}>
+          <TextButton
+            label={t('common.openSettings')}
+            onPress={services.openSettings}
+          />
+        </Notice>
+      )}
+      <RowGroup>
+        <MenuRow
+          icon={Camera}
+          label={t('photos.take')}
+          onPress={() => pick.run('camera')}
+        />
+        <MenuRow
+          icon={Images}
+          label={t('photos.choose')}
+          onPress={() => pick.run('gallery')}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,158 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {BackHandler, Keyboard, Pressable, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {askToDiscard} from '@/hooks/useLeaveGuard';
+import {useWords} from '@/hooks/useWords';
+import {IconButton} from './IconButton';
+import {Pending, type LoadedProps} from './Loaded';
+import {Text} from './Text';
+
+/** Tells an `Input` to use the sheet's own text input, which lifts the sheet above the keyboard. */
+export const InSheetContext = createContext(false);
+
+const QUICK = {duration: 180};
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** The user closed it. Stop rendering the sheet, or go back if it is a route. */
+  onClose(): void;
+  /** It holds typing, so closing asks first. */
+  unsaved?: boolean;
+}
+
+/** A bottom sheet, open for as long as it is rendered. Android's back button closes it first. */
+export function Sheet({
+  title,
+  onClose,
+  unsaved = false,
+  children,
+}: Props): ReactNode {
+  const t = useWords();
+  const insets = useSafeAreaInsets();
+  const modal = useRef<BottomSheetModal>(null);
+  const rendered = useRef(true);
+
+  const close = useCallback(async (): Promise<void> => {
+    if (!unsaved || (await askToDiscard(t))) modal.current?.dismiss();
+  }, [unsaved, t]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current?.present();
+    rendered.current = true;
+    return () => {
+      rendered.current = false;
+    };
+  }, []);
+
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  }, [close]);
+
+  const Backdrop = useCallback(
+    ({style}: BottomSheetBackdropProps) => (
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={close}
+        style={style}
+        className="bg-ink/50"
+      />
+    ),
+    [close],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      // The library also reports a sheet that closed because its owner stopped rendering it.
+      onDismiss={() => rendered.current && onClose()}
+      stackBehavior="push"
+      animationConfigs={QUICK}
+      topInset={insets.top + 12}
+      enablePanDownToClose={!unsaved}
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}>
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="gap-3 px-5"
+          style={{paddingBottom: insets.bottom + 16}}>
+          <View className="flex-row items-center gap-3">
+            <Text
+              role="heading"
+              size="heading"
+              numberOfLines={2}
+              className="flex-1">
+              {title}
+            </Text>
+            <IconButton label={t('common.close')} icon={X} onPress={close} />
+          </View>
+          <InSheetContext value>{children}</InSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Background({style}: BottomSheetBackgroundProps): ReactNode {
+  return (
+    <View
+      pointerEvents="none"
+      style={style}
+      className="rounded-t-3xl bg-white"
+    />
+  );
+}
+
+function Handle(): ReactNode {
+  return (
+    <View className="items-center pb-1 pt-2.5">
+      <View className="h-1 w-10 rounded-full bg-faint" />
+    </View>
+  );
+}
+
+/** For a sheet whose form needs data first. It opens once that is read, or to show the failure. */
+export function LoadedSheet<T>({
+  reading,
+  onClose,
+  children,
+}: LoadedProps<T> & Pick<Props, 'onClose'>): ReactNode {
+  const t = useWords();
+  if (!reading.error)
+    return reading.data === undefined ? null : children(reading.data);
+  return (
+    <Sheet title={t('problems.crashTitle')} onClose={onClose}>
+      <Pending reading={reading} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Text, type TextTone} from './Text';
+
+interface Props {
+  label: string;
+  value: string;
+  tone?: TextTone;
+  /** For a total. */
+  bold?: boolean;
+}
+
+/** A label at the start and its figure at the end. The label wraps; the figure never does. */
+export function ValueRow({label, value, tone, bold}: Props): ReactNode {
+  return (
+    <View accessible className="flex-row items-center gap-3">
+      <Text
+        size={bold ? 'strong' : 'body'}
+        tone={bold ? 'ink' : 'label'}
+        className="flex-1"
+        numberOfLines={3}>
+        {label}
+      </Text>
+      <Text size={bold ? 'heading' : 'strong'} tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
+}

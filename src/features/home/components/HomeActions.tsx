@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Truck from 'lucide-react-native/icons/truck';
+import Zap from 'lucide-react-native/icons/zap';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {ActionTile} from '@/components/ui/ActionTile';
+import {Button} from '@/components/ui/Button';
+import {useCan} from '@/hooks/useBooks';
+import {useWords} from '@/hooks/useWords';
+
+export function HomeActions(): ReactNode {
+  const t = useWords();
+  const can = useCan();
+  const {navigate} = useNavigation();
+  return (
+    <>
+      {can('sell') && (
+        <Button
+          icon={Plus}
+          label={t('home.newSale')}
+          onPress={() => navigate('BillEditor', {kind: 'sale'})}
+        />
+      )}
+      <View className="flex-row gap-2">
+        {can('sell') && (
+          <ActionTile
+            icon={Zap}
+            label={t('ledger.walkInSale')}
+            onPress={() => navigate('WalkInSale')}
+          />
+        )}
+        {can('manageStock') && (
+          <ActionTile
+            icon={Truck}
+            label={t('ledger.purchase')}
+            onPress={() => navigate('BillEditor', {kind: 'purchase'})}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {FigureCard} from '@/components/ui/FigureCard';
+import {Notice} from '@/components/ui/Notice';
+import type {HomeFigures} from '@/data/home';
+import {useCan, useFormat} from '@/hooks/useBooks';
+import {useWords} from '@/hooks/useWords';
+import type {PartyFilter} from '@/navigation/routes';
+
+/** The five figures. Each opens the list behind it. */
+export function HomeTotals({figures}: {figures: HomeFigures}): ReactNode {
+  const t = useWords();
+  const {money} = useFormat();
+  const can = useCan();
+  const {navigate} = useNavigation();
+  const count = figures.customersPastDue;
+
+  const toParties = (filter: PartyFilter): (() => void) | undefined =>
+    can('manageParties')
+      ? () => navigate('Tabs', {screen: 'Parties', params: {filter}})
+      : undefined;
+  const toCashbook = (only: 'in' | 'out') => (): void =>
+    navigate('Tabs', {screen: 'Cashbook', params: {only}});
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <FigureCard
+          label={t('ledger.receivable')}
+          figure={money(figures.receivable)}
+          tone="good"
+          onPress={toParties('receivable')}
+        />
+        <FigureCard
+          label={t('ledger.payable')}
+          figure={money(figures.payable)}
+          tone="bad"
+          onPress={toParties('payable')}
+        />
+      </View>
+      <View className="flex-row gap-3">
+        <FigureCard
+          label={t('home.cashInToday')}
+          figure={money(figures.moneyIn)}
+          onPress={toCashbook('in')}
+        />
+        <FigureCard
+          label={t('home.cashOutToday')}
+          figure={money(figures.moneyOut)}
+          onPress={toCashbook('out')}
+        />
+      </View>
+      {count > 0 ? (
+        <Notice
+          wash="late"
+          icon={Clock}
+          text={t('home.pastDue', {count})}
+          onPress={toParties('pastDue')}
+        />
+      ) : (
+        <Notice
+          wash="good"
+          icon={CircleCheck}
+          text={t('home.nonePastDue')}
+          onPress={toParties('pastDue')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Store from 'lucide-react-native/icons/store';
+import {useState, type ReactNode} from 'react';
+
+import {LANGUAGE_NAMES} from '@domain/languages';
+import {ShopLogo} from '@/components/photos/ShopLogo';
+import {RowGroup} from '@/components/ui/Card';
+import {FigureRow} from '@/components/ui/FigureRow';
+import {LanguageSheet} from '@/components/ui/LanguageSheet';
+import {MenuRow} from '@/components/ui/MenuRow';
+import {Screen} from '@/components/ui/Screen';
+import {useCan, useOpenShop} from '@/hooks/useBooks';
+import {useServices} from '@/hooks/useServices';
+import {useTask} from '@/hooks/useTask';
+import {useLanguage, useWords} from '@/hooks/useWords';
+import {ask} from '@/store/dialog';
+import {signOut} from '@/store/session';
+import {useSettings} from '@/store/settings';
+
+export function MoreScreen(): ReactNode {
+  const t = useWords();
+  const can = useCan();
+  const language = useLanguage();
+  const {token} = useServices();
+  const {navigate} = useNavigation();
+  const {shop, member, format} = useOpenShop();
+  const [choosingLanguage, setChoosingLanguage] = useState(false);
+  const phone = format.phone(member.phone);
+
+  const signingOut = useTask(async () => {
+    const sure = await ask({
+      title: t('settings.signOutTitle'),
+      message: t('settings.signOutBody', {phone}),
+      yes: t('settings.signOut'),
+    });
+    if (sure) await signOut(token);
+  });
+
+  return (
+    <Screen root title={t('tabs.more')}>
+      <RowGroup>
+        <FigureRow
+          before={<ShopLogo shop={shop} />}
+          title={shop.name}
+          detail={format.parts(shop.address, format.phone(shop.phone))}
+        />
+        {can('manageShop') && (
+          <MenuRow
+            icon={Store}
+            label={t('shop.details')}
+            onPress={() => navigate('ShopDetails')}
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        <MenuRow
+          icon={Languages}
+          label={t('common.language')}
+          detail={LANGUAGE_NAMES[language]}
+          onPress={() => setChoosingLanguage(true)}
+        />
+        <MenuRow
+          icon={Info}
+          label={t('settings.about')}
+          onPress={() => navigate('About')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <MenuRow
+          danger
+          icon={LogOut}
+          label={t('settings.signOut')}
+          detail={phone}
+          onPress={signingOut.run}
+        />
+      </RowGroup>
+      {choosingLanguage && (
+        <LanguageSheet
+          title={t('common.language')}
+          language={language}
+          onPick={chosen => useSettings.setState({language: chosen})}
+          onClose={() => setChoosingLanguage(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactNode} from 'react';
+import {FormProvider, useForm} from 'react-hook-form';
+
+import {formatPhone} from '@domain/phone';
+import type {Shop} from '@domain/records';
+import {ShopFields} from '@/components/shop/ShopFields';
+import {shopFormSchema} from '@/components/shop/shopForm';
+import {Button} from '@/components/ui/Button';
+import {Screen} from '@/components/ui/Screen';
+import {amend} from '@/data/save';
+import {useOpenShop} from '@/hooks/useBooks';
+import {useLeaveGuard} from '@/hooks/useLeaveGuard';
+import {useTask} from '@/hooks/useTask';
+import {useWords} from '@/hooks/useWords';
+import type {ScreenProps} from '@/navigation/routes';
+import {showDone} from '@/store/toast';
+
+export function ShopDetailsScreen({
+  navigation,
+}: ScreenProps<'ShopDetails'>): ReactNode {
+  const t = useWords();
+  const {books, shop} = useOpenShop();
+  const form = useForm({
+    resolver: zodResolver(shopFormSchema(shop.country)),
+    defaultValues: {
+      name: shop.name,
+      phone: formatPhone(shop.phone),
+      address: shop.address,
+      logoUrl: shop.logoUrl,
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  const saving = useTask(async (fields: Partial<Shop>) => {
+    await amend(books, 'shops', shop.id, fields);
+    showDone(t('common.saved'));
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('shop.details')}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={saving.busy}
+          onPress={form.handleSubmit(saving.run)}
+        />
+      }>
+      <FormProvider {...form}>
+        <ShopFields />
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import type {Books} from '@/data/books';
+import type {Page} from '@/data/entries';
+import {useBooks} from './useBooks';
+
+/** Something being read. `Loaded` and `List` draw its states. */
+export interface Reading<T> {
+  data: T | undefined;
+  error: unknown;
+  refetch(): unknown;
+}
+
+export interface PagedReading<Row> extends Reading<Row[]> {
+  readMore(): void;
+}
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Show the last key's result until the new one arrives, as for a search. */
+  keepPrevious?: boolean;
+}
+
+export const BOOKS_KEY = 'books';
+
+/** Has every screen read the books again. */
+export async function refreshReads(queries: QueryClient): Promise<void> {
+  // A first read still under way may have begun before the change, and invalidating alone would keep it.
+  await queries.cancelQueries({queryKey: [BOOKS_KEY]});
+  await queries.invalidateQueries({queryKey: [BOOKS_KEY]});
+}
+
+/** Reads from the books, and again whenever they change. The key names the read and all that it depends on. */
+export function useRead<T>(
+  key: unknown[],
+  read: (books: Books) => Promise<T>,
+  {enabled, keepPrevious}: ReadOptions = {},
+): Reading<T> {
+  const books = useBooks();
+  return useQuery({
+    queryKey: [BOOKS_KEY, books.memberId, ...key],
+    queryFn: () => read(books),
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+function allRows<Row>({pages}: {pages: Page<Row, unknown>[]}): Row[] {
+  return pages.flatMap(page => page.rows);
+}
+
+/** As `useRead`, for a long list that is read a page at a time. */
+export function usePagedRead<Row, Cursor>(
+  key: unknown[],
+  read: (books: Books, cursor?: Cursor) => Promise<Page<Row, Cursor>>,
+  {enabled, keepPrevious}: ReadOptions = {},
+): PagedReading<Row> {
+  const books = useBooks();
+  const {data, error, refetch, fetchNextPage} = useInfiniteQuery({
+    queryKey: [BOOKS_KEY, books.memberId, ...key],
+    queryFn: ({pageParam}) => read(books, pageParam as Cursor | undefined),
+    initialPageParam: undefined as Cursor | undefined,
+    getNextPageParam: page => page.next,
+    select: allRows<Row>,
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  // Reading on must not cancel a refresh, or the rows above would keep their old balances.
+  return {
+    data,
+    error,
+    refetch,
+    readMore: () => fetchNextPage({cancelRefetch: false}),
+  };
+}

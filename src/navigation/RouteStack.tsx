@@ -1,0 +1,50 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ComponentType, ReactNode} from 'react';
+
+import {CrashGuard} from '@/components/ui/CrashGuard';
+import {DialogHost} from '@/components/ui/DialogHost';
+import {useDirection} from '@/hooks/useWords';
+import {colors} from '@/theme/colors';
+import type {Routes} from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accent.DEFAULT,
+    background: colors.ground,
+    border: colors.border,
+    text: colors.ink,
+  },
+};
+
+/** A stack of screens that starts on the first, with the sheets and dialogs that open over them. */
+export function RouteStack({routes}: {routes: Routes}): ReactNode {
+  return (
+    <NavigationContainer theme={THEME} direction={useDirection()}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator
+          screenOptions={{headerShown: false}}
+          screenLayout={({children}) => <CrashGuard>{children}</CrashGuard>}>
+          {Object.entries(routes).map(([name, {component, options}]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component as ComponentType}
+              options={options}
+            />
+          ))}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+      <DialogHost />
+    </NavigationContainer>
+  );
+}

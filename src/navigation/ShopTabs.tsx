@@ -1,0 +1,28 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+
+import {CrashGuard} from '@/components/ui/CrashGuard';
+import {HomeScreen} from '@/features/home/screens/HomeScreen';
+import {PartiesScreen} from '@/features/parties/screens/PartiesScreen';
+import {MoreScreen} from '@/features/settings/screens/MoreScreen';
+import {useCan} from '@/hooks/useBooks';
+import type {TabParams} from './routes';
+import {TabBar} from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function ShopTabs(): ReactNode {
+  const can = useCan();
+  return (
+    <Tabs.Navigator
+      screenOptions={{headerShown: false}}
+      screenLayout={({children}) => <CrashGuard>{children}</CrashGuard>}
+      tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      {can('manageParties') && (
+        <Tabs.Screen name="Parties" component={PartiesScreen} />
+      )}
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,10 @@
+import {create} from 'zustand';
+
+import type {Language} from '@domain/languages';
+
+/** Choices that belong to this phone, whoever is signed in. */
+export interface Settings {
+  language: Language;
+}
+
+export const useSettings = create<Settings>(() => ({language: 'en'}));
