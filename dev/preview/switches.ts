@@ -1,0 +1,29 @@
+import {create} from 'zustand';
+import {persist} from 'zustand/middleware';
+
+/** What each switch beside the preview says, and so what can be true of the pretend phone. All start off. */
+export const SWITCHES = {
+  contactsRefused: 'Contacts permission refused',
+  cameraRefused: 'Camera permission refused',
+  noWhatsApp: 'WhatsApp not installed',
+  pdfFails: 'Making a PDF fails',
+  diskFull: 'Storage full',
+};
+
+export type Switches = Partial<Record<keyof typeof SWITCHES, boolean>> & {
+  /** How far the phone's clock is ahead, in milliseconds. */
+  clockOffset?: number;
+};
+
+export const useSwitches = create<Switches>()(
+  persist(() => ({}), {name: 'switches'}),
+);
+
+declare global {
+  interface Window {
+    /** How a journey sets the switches. */
+    setSwitches(switches: Switches): void;
+  }
+}
+
+window.setSwitches = useSwitches.setState;

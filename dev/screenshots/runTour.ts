@@ -1,0 +1,52 @@
+import type {Browser, ViewportSize} from '@playwright/test';
+
+import type {Language} from '@domain/languages';
+import {Phone} from '../driver/Phone';
+import {addSampleShop} from '../sample/sampleShop';
+import {startDevServer} from '../server/devServer';
+import type {Tour} from './tour';
+
+export interface Setting {
+  browser: Browser;
+  previewUrl: string;
+  language: Language;
+  viewport: ViewportSize;
+  /** Called at each screen of the tour. */
+  onScreen(name: string, phone: Phone): Promise<void>;
+}
+
+/** Long enough for a sheet or a dialog to come to rest. */
+const SETTLE_MS = 500;
+
+export async function runTour(
+  tour: Tour,
+  {browser, previewUrl, language, viewport, onScreen}: Setting,
+): Promise<void> {
+  const server = await startDevServer();
+  await addSampleShop(server);
+  const phones: Phone[] = [];
+
+  async function newPhone(): Promise<Phone> {
+    const phone = new Phone(
+      await browser.newPage({viewport, deviceScaleFactor: 2}),
+      server,
+    );
+    phones.push(phone);
+    await phone.launch(previewUrl);
+    await phone.chooseLanguage(language);
+    return phone;
+  }
+
+  async function draw(name: string, phone = phones[0]): Promise<void> {
+    await phone.page.waitForTimeout(SETTLE_MS);
+    await onScreen(name, phone);
+  }
+
+  try {
+    const phone = await newPhone();
+    await tour({phone, t: phone.t, language, newPhone, draw});
+  } finally {
+    for (const phone of phones) await phone.page.close();
+    await server.close();
+  }
+}
