@@ -1,1 +1,6 @@
-export const items = {};
+export const items = {
+  unit: 'Unit',
+  unitPlaceholder: 'Type it, or choose below',
+  commonUnits: 'kg,piece,litre,pack,dozen,bag,box,metre',
+  salePrice: 'Sale price',
+};
