@@ -24,7 +24,7 @@ export function readDecimal(typed: string, places: number): DecimalReading {
   if (/\D/.test(whole) && !BY_THOUSANDS.test(whole) && !BY_LAKHS.test(whole)) {
     return {problem: whole.includes(',') ? 'ambiguousComma' : 'notNumber'};
   }
-  if (/[1-9]/.test(fraction.slice(places))) return {problem: 'tooPrecise'};
+  if (fraction.length > places) return {problem: 'tooPrecise'};
   return {
     value: Number(
       whole.replace(/\D/g, '') + fraction.slice(0, places).padEnd(places, '0'),

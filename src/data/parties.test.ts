@@ -1,0 +1,69 @@
+import {addDays} from '@domain/days';
+import {openShop, rs} from '@test/support/shop';
+import {deleteParty} from './deleteParty';
+import {listParties} from './parties';
+
+let shop, party;
+beforeEach(async () => {
+  shop = await openShop();
+  party = await shop.addParty('Bilal');
+});
+
+const ago = days => ({date: addDays(shop.books.today(), -days)});
+
+test('with 30 credit days, day 30 is not past due', async () => {
+  await shop.gave(party, 100, 'goods', ago(30));
+  expect(await shop.accountOf(party)).toMatchObject({
+    buckets: [rs(100), 0, 0, 0],
+    pastDue: 0,
+  });
+});
+
+test('with 30 credit days, day 31 is past due', async () => {
+  await shop.gave(party, 100, 'goods', ago(31));
+  expect(await shop.accountOf(party)).toMatchObject({
+    buckets: [0, rs(100), 0, 0],
+    pastDue: rs(100),
+  });
+});
+
+test('a payment settles the oldest credit first', async () => {
+  await shop.gave(party, 100, 'goods', ago(95));
+  await shop.gave(party, 200, 'goods', ago(5));
+  await shop.got(party, 70);
+  expect((await shop.accountOf(party)).buckets).toEqual([
+    rs(200),
+    0,
+    0,
+    rs(30),
+  ]);
+});
+
+test('what is paid with a bill settles that bill, and not older credit', async () => {
+  await shop.gave(party, 100, 'goods', ago(65));
+  await shop.sell([['Tea', 1, 500]], {party, paid: 400});
+  expect((await shop.accountOf(party)).buckets).toEqual([
+    rs(100),
+    0,
+    rs(100),
+    0,
+  ]);
+});
+
+test('an old advance is never past due', async () => {
+  await shop.got(party, 500, shop.cash, ago(100));
+  expect((await shop.accountOf(party)).pastDue).toBe(0);
+});
+
+test('a party who owes something is not deleted', async () => {
+  await shop.gave(party, 100);
+  await expect(deleteParty(shop.books, party.id)).rejects.toThrow(
+    'parties.settleToDelete',
+  );
+});
+
+test('a deleted party comes back into view when a late entry leaves a balance', async () => {
+  await deleteParty(shop.books, party.id);
+  await shop.gave(party, 100);
+  expect(await listParties(shop.books)).toMatchObject([{name: 'Bilal'}]);
+});
