@@ -34,6 +34,10 @@
       #root textarea {
         outline: none;
       }
+      /* A browser scrolls a clipped box to a focused field, and a phone does not. */
+      #root [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
       #panel {
         display: none;
         width: 340px;
