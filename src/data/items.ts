@@ -1,6 +1,7 @@
-import type {Item} from '@domain/records';
+import type {Entry, Item} from '@domain/records';
 import type {Stock} from '@domain/stock';
 import type {Books} from './books';
+import {readRecords} from './records';
 
 export interface StockedItem extends Item, Stock {
   nameKey: string;
@@ -34,4 +35,25 @@ export async function readItem(
   const [item] = await readItems(books, itemId);
   if (!item) throw new Error('No such item');
   return item;
+}
+
+export interface CountContext {
+  /** The count, if it is already in the book. */
+  entry?: Entry;
+  item: Item;
+}
+
+/** What the form for a count needs to know. With no item given, it is the count's own. */
+export async function readCountContext(
+  books: Books,
+  entryId: string,
+  itemId?: string,
+): Promise<CountContext> {
+  const entry = (await readRecords(books.db, 'entries', [entryId])).get(
+    entryId,
+  );
+  return {
+    entry,
+    item: await readItem(books, itemId ?? entry?.lines[0].itemId ?? ''),
+  };
 }

@@ -1,8 +1,10 @@
 import {sql} from 'kysely';
 
 import type {Paisa} from '@domain/money';
-import type {Wallet} from '@domain/records';
+import type {Entry, Wallet} from '@domain/records';
+import {walletMoves} from '@domain/wallets';
 import type {Books} from './books';
+import {readRecords} from './records';
 
 export interface WalletWithBalance extends Wallet {
   balance: Paisa;
@@ -22,5 +24,28 @@ export async function listWallets({
   return rows.map(row => {
     const wallet: Wallet = JSON.parse(row.body);
     return {...wallet, balance: wallet.openingBalance + (row.amount ?? 0)};
+  });
+}
+
+export interface WalletContext {
+  /** The entry, if it is already in the book. */
+  entry?: Entry;
+  /** With the balances that they have without that entry. */
+  wallets: WalletWithBalance[];
+}
+
+/** What a cashbook form needs to know. */
+export function readWalletContext(
+  books: Books,
+  entryId: string,
+): Promise<WalletContext> {
+  return books.db.connection().execute(async db => {
+    const entry = (await readRecords(db, 'entries', [entryId])).get(entryId);
+    const moves = entry ? walletMoves(entry) : [];
+    const wallets = (await listWallets({db})).map(wallet => {
+      const own = moves.find(move => move.walletId === wallet.id);
+      return {...wallet, balance: wallet.balance - (own?.amount ?? 0)};
+    });
+    return {entry, wallets};
   });
 }

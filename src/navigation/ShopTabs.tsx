@@ -2,7 +2,9 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 
 import {CrashGuard} from '@/components/ui/CrashGuard';
+import {CashbookScreen} from '@/features/cashbook/screens/CashbookScreen';
 import {HomeScreen} from '@/features/home/screens/HomeScreen';
+import {ItemsScreen} from '@/features/items/screens/ItemsScreen';
 import {PartiesScreen} from '@/features/parties/screens/PartiesScreen';
 import {MoreScreen} from '@/features/settings/screens/MoreScreen';
 import {useCan} from '@/hooks/useBooks';
@@ -21,6 +23,12 @@ export function ShopTabs(): ReactNode {
       <Tabs.Screen name="Home" component={HomeScreen} />
       {can('manageParties') && (
         <Tabs.Screen name="Parties" component={PartiesScreen} />
+      )}
+      {can('manageStock') && (
+        <Tabs.Screen name="Items" component={ItemsScreen} />
+      )}
+      {can('viewReports') && (
+        <Tabs.Screen name="Cashbook" component={CashbookScreen} />
       )}
       <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>

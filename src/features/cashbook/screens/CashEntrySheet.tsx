@@ -1,0 +1,159 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState, type ReactNode} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+
+import {amountField} from '@domain/fields';
+import {DayField} from '@/components/form/DayField';
+import {AmountField, LineField} from '@/components/form/fields';
+import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
+import {PartyPicker} from '@/components/ledger/PartyPicker';
+import {Button} from '@/components/ui/Button';
+import {Sheet} from '@/components/ui/Sheet';
+import {TextButton} from '@/components/ui/TextButton';
+import {newEntry} from '@/data/blanks';
+import {save} from '@/data/save';
+import {useOpenShop} from '@/hooks/useBooks';
+import {useTask} from '@/hooks/useTask';
+import {useWords} from '@/hooks/useWords';
+import type {ScreenProps} from '@/navigation/routes';
+import {showDone} from '@/store/toast';
+import {cashFormSchema, typedCash, type CashFields} from '../cashForms';
+import {PartyAfter} from '../components/PartyAfter';
+import {WalletField} from '../components/WalletField';
+import {WalletsAfter} from '../components/WalletsAfter';
+import {
+  WalletsLoadedSheet,
+  type CashFormProps,
+} from '../components/WalletsLoadedSheet';
+
+/** "Cash in" or "Cash out", new or edited. */
+export function CashEntrySheet({
+  route: {params},
+}: ScreenProps<'CashEntry'>): ReactNode {
+  const isNew = 'kind' in params;
+  return (
+    <WalletsLoadedSheet editedId={isNew ? undefined : params.entryId}>
+      {props => {
+        const kind = isNew ? params.kind : props.editing?.kind;
+        return <CashEntryForm {...props} isIn={kind === 'payment_in'} />;
+      }}
+    </WalletsLoadedSheet>
+  );
+}
+
+function CashEntryForm({
+  entryId,
+  editing,
+  wallets,
+  isIn,
+  onClose,
+}: CashFormProps & {isIn: boolean}): ReactNode {
+  const t = useWords();
+  const {books, today, format} = useOpenShop();
+  const [partyId, setPartyId] = useState(editing?.partyId ?? null);
+  const [pickingParty, setPickingParty] = useState(false);
+  const {control, handleSubmit, formState, clearErrors} = useForm({
+    resolver: zodResolver(cashFormSchema(today, partyId !== null)),
+    defaultValues: typedCash(wallets, today, editing),
+  });
+  const [typedAmount, walletId, date] = useWatch({
+    control,
+    name: ['amount', 'walletId', 'date'],
+  });
+  const amountSoFar = amountField.safeParse(typedAmount).data ?? 0;
+  const change = isIn ? amountSoFar : -amountSoFar;
+
+  const saving = useTask(async ({amount, ...fields}: CashFields) => {
+    const entry = newEntry(books, {
+      ...editing,
+      ...fields,
+      id: entryId,
+      kind: isIn ? 'payment_in' : 'payment_out',
+      partyId,
+      total: amount,
+      paid: amount,
+    });
+    if (!(await confirmNotDuplicate(books, entry, t))) return;
+    await save(books, 'entries', entry);
+    showDone(t('cashbook.saved', {amount: format.money(amount)}));
+    onClose();
+  });
+
+  function takeParty(id: string): void {
+    setPickingParty(false);
+    setPartyId(id);
+    clearErrors('note');
+  }
+
+  const isMoved = editing !== undefined && editing.partyId !== partyId;
+  return (
+    <>
+      <Sheet
+        title={t(isIn ? 'ledger.cashIn' : 'ledger.cashOut')}
+        unsaved={formState.isDirty || isMoved}
+        onClose={onClose}>
+        <AmountField
+          large
+          hideLabel
+          autoFocus={!editing}
+          control={control}
+          name="amount"
+          label={t('common.amount')}
+        />
+        <LineField
+          control={control}
+          name="note"
+          label={t('cashbook.whatFor')}
+          placeholder={t(isIn ? 'cashbook.inExamples' : 'cashbook.outExamples')}
+        />
+        <WalletField
+          hideLabel
+          control={control}
+          name="walletId"
+          label={t('common.wallet')}
+          wallets={wallets}
+        />
+        <DayField
+          hideLabel
+          control={control}
+          name="date"
+          label={t('common.date')}
+        />
+        {partyId === null ? (
+          <WalletsAfter wallets={wallets} changes={{[walletId]: change}} />
+        ) : (
+          <PartyAfter
+            entryId={entryId}
+            partyId={partyId}
+            date={date}
+            effect={-change}
+          />
+        )}
+        <Button
+          label={t('common.save')}
+          busy={saving.busy}
+          onPress={handleSubmit(saving.run)}
+        />
+        {editing && partyId === null && (
+          <TextButton
+            label={t('cashbook.giveParty')}
+            onPress={() => setPickingParty(true)}
+          />
+        )}
+        {partyId !== null && (
+          <TextButton
+            label={t('cashbook.removeParty')}
+            onPress={() => setPartyId(null)}
+          />
+        )}
+      </Sheet>
+      {pickingParty && (
+        <PartyPicker
+          type={isIn ? 'customer' : 'supplier'}
+          onPick={takeParty}
+          onClose={() => setPickingParty(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,141 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactNode} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+
+import {quantityOrZeroField} from '@domain/fields';
+import {plainQuantity} from '@domain/quantity';
+import type {Entry, Item, Unsaved} from '@domain/records';
+import {LineField, QuantityField} from '@/components/form/fields';
+import {CountOutcome} from '@/components/ledger/CountOutcome';
+import {DayAndNoteFields} from '@/components/ledger/DayAndNoteFields';
+import {useEntryId} from '@/components/ledger/useEntryId';
+import {Button} from '@/components/ui/Button';
+import {Notice} from '@/components/ui/Notice';
+import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
+import {newEntry} from '@/data/blanks';
+import {readCountContext} from '@/data/items';
+import {save} from '@/data/save';
+import {readQtyBeforeCount} from '@/data/stockHistory';
+import {useOpenShop} from '@/hooks/useBooks';
+import {useRead} from '@/hooks/useRead';
+import {useTask} from '@/hooks/useTask';
+import {useWords} from '@/hooks/useWords';
+import type {ScreenProps} from '@/navigation/routes';
+import {showDone} from '@/store/toast';
+import {countFormSchema, type CountFields} from '../stockForms';
+
+/** A count of what is on the shelf, new or edited. */
+export function StockCountSheet({
+  route: {params},
+  navigation,
+}: ScreenProps<'StockCount'>): ReactNode {
+  const isNew = 'itemId' in params;
+  const entryId = useEntryId(isNew ? undefined : params.entryId);
+  const reading = useRead(['stockCount', entryId], books =>
+    readCountContext(books, entryId, isNew ? params.itemId : undefined),
+  );
+  return (
+    <LoadedSheet reading={reading} onClose={navigation.goBack}>
+      {({item, entry}) => (
+        <CountForm
+          item={item}
+          entryId={entryId}
+          editing={isNew ? undefined : entry}
+          onClose={navigation.goBack}
+        />
+      )}
+    </LoadedSheet>
+  );
+}
+
+interface FormProps {
+  item: Item;
+  entryId: string;
+  editing?: Entry;
+  onClose(): void;
+}
+
+function CountForm({item, entryId, editing, onClose}: FormProps): ReactNode {
+  const t = useWords();
+  const {books, today, format} = useOpenShop();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(countFormSchema(today)),
+    defaultValues: editing
+      ? {
+          qty: plainQuantity(editing.lines[0].qty),
+          date: editing.date,
+          note: editing.note,
+        }
+      : {qty: '', date: today, note: ''},
+  });
+  const [typedQty, chosenDate] = useWatch({control, name: ['qty', 'date']});
+
+  // A new count is of the shelf as it is now, even if the form was opened before midnight.
+  const date = editing ? chosenDate : today;
+  const datedCount = (): Unsaved<Entry> =>
+    newEntry(books, {...editing, kind: 'stock_count', id: entryId, date});
+  const {data: inBook} = useRead(
+    ['qtyBeforeCount', entryId, date],
+    () => readQtyBeforeCount(books, item.id, datedCount()),
+    {keepPrevious: true},
+  );
+
+  const saving = useTask(async ({qty, note}: CountFields) => {
+    const line = {
+      id: editing?.lines[0].id ?? books.newId(),
+      itemId: item.id,
+      description: item.name,
+      qty,
+      unitPrice: 0,
+      lineTotal: 0,
+    };
+    await save(books, 'entries', {...datedCount(), note, lines: [line]});
+    showDone(
+      t('items.counted', {
+        name: item.name,
+        quantity: format.quantity(qty, item.unit),
+      }),
+    );
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('items.countTitle', {name: item.name})}
+      unsaved={formState.isDirty}
+      onClose={onClose}>
+      {!editing && <Notice wash="late" text={t('items.countAdvice')} />}
+      <QuantityField
+        large
+        autoFocus={!editing}
+        control={control}
+        name="qty"
+        label={t('items.onShelf')}
+        unit={item.unit}
+      />
+      {editing ? (
+        <DayAndNoteFields control={control} />
+      ) : (
+        <LineField
+          hideLabel
+          control={control}
+          name="note"
+          label={t('dealings.privateNote')}
+          placeholder={t('items.countNote')}
+        />
+      )}
+      {inBook !== undefined && (
+        <CountOutcome
+          inBook={inBook}
+          counted={quantityOrZeroField.safeParse(typedQty).data}
+          write={qty => format.quantity(qty, item.unit)}
+        />
+      )}
+      <Button
+        label={t('common.save')}
+        busy={saving.busy}
+        onPress={handleSubmit(saving.run)}
+      />
+    </Sheet>
+  );
+}
