@@ -9,7 +9,7 @@ import {readPhone} from './phone';
 import type {WalletKind} from './records';
 import {asciiDigits} from './text';
 
-const UPI_ID = /^[a-z0-9][a-z0-9._-]+@[a-z][a-z0-9]+(\.[a-z]+)*$/;
+const UPI_ID = /^[a-z0-9][a-z0-9._-]+@[a-z][a-z0-9]+$/;
 
 function readUpiId(typed: string): string | null {
   const id = typed.toLowerCase();

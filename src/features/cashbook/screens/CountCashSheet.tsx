@@ -38,7 +38,7 @@ function CountCashForm({entryId, wallets, onClose}: CashFormProps): ReactNode {
   const {books, format} = useOpenShop();
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(cashCountSchema),
-    defaultValues: {counted: '', walletId: defaultWallet(wallets)?.id},
+    defaultValues: {counted: '', walletId: defaultWallet(wallets)?.id ?? ''},
   });
   const [typed, walletId] = useWatch({control, name: ['counted', 'walletId']});
   const balance = wallets.find(wallet => wallet.id === walletId)?.balance ?? 0;
