@@ -16,6 +16,7 @@ export const LIMITS = {
   payTo: 80,
   opsInPush: 500,
   photoBytes: 1_000_000,
+  pagesInPdf: 500,
 } as const;
 
 export const EARLIEST_DAY = '1990-01-01';

@@ -8,6 +8,7 @@ import {chromiumOptions} from '../chromium';
 import {buildPreview, servePreview} from '../driver/builtPreview';
 import {ROOT} from '../expo';
 import {modulesIn} from '../modulesIn';
+import {printPapers} from './papers';
 import {runTour} from './runTour';
 import type {Tour} from './tour';
 
@@ -51,6 +52,10 @@ async function drawAll(): Promise<void> {
       ),
     );
     console.log(`Drew ${name}`);
+  }
+  if (isAskedFor('papers', options.only)) {
+    await printPapers(browser, path.join(ROOT, 'screenshots'));
+    console.log('Drew papers');
   }
   await browser.close();
   await preview.close();

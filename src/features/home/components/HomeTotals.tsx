@@ -25,6 +25,7 @@ export function HomeTotals({figures}: {figures: HomeFigures}): ReactNode {
       : undefined;
   const toCashbook = (only: 'in' | 'out') => (): void =>
     navigate('Tabs', {screen: 'Cashbook', params: {only}});
+  const toRound = (): void => navigate('StatementRound');
 
   return (
     <>
@@ -59,14 +60,14 @@ export function HomeTotals({figures}: {figures: HomeFigures}): ReactNode {
           wash="late"
           icon={Clock}
           text={t('home.pastDue', {count})}
-          onPress={toParties('pastDue')}
+          onPress={toRound}
         />
       ) : (
         <Notice
           wash="good"
           icon={CircleCheck}
           text={t('home.nonePastDue')}
-          onPress={toParties('pastDue')}
+          onPress={toRound}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
+import Send from 'lucide-react-native/icons/send';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import {useMemo, useState, type ReactNode} from 'react';
@@ -15,6 +16,7 @@ import {RowGroup} from '@/components/ui/Card';
 import {Chips} from '@/components/ui/Chips';
 import {FloatingButton} from '@/components/ui/FloatingButton';
 import {List} from '@/components/ui/List';
+import {PillButton} from '@/components/ui/PillButton';
 import {Screen} from '@/components/ui/Screen';
 import {listParties, type PartySummary} from '@/data/parties';
 import {useRead} from '@/hooks/useRead';
@@ -86,7 +88,18 @@ export function PartiesScreen({
     </Blank>
   );
   return (
-    <Screen root fixed title={t('tabs.parties')}>
+    <Screen
+      root
+      fixed
+      title={t('tabs.parties')}
+      actions={
+        <PillButton
+          tone="accent"
+          icon={Send}
+          label={t('statements.round')}
+          onPress={() => navigate('StatementRound')}
+        />
+      }>
       <View className="gap-2 px-5 pb-2">
         <SearchBox
           label={t('parties.search')}

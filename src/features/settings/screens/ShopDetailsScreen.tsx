@@ -2,8 +2,12 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 
+import {optional, textField} from '@domain/fields';
+import {LIMITS} from '@domain/limits';
 import {formatPhone} from '@domain/phone';
 import type {Shop} from '@domain/records';
+import {LineField} from '@/components/form/fields';
+import {LetterheadPreview} from '@/components/shop/LetterheadPreview';
 import {ShopFields} from '@/components/shop/ShopFields';
 import {shopFormSchema} from '@/components/shop/shopForm';
 import {Button} from '@/components/ui/Button';
@@ -22,12 +26,17 @@ export function ShopDetailsScreen({
   const t = useWords();
   const {books, shop} = useOpenShop();
   const form = useForm({
-    resolver: zodResolver(shopFormSchema(shop.country)),
+    resolver: zodResolver(
+      shopFormSchema(shop.country).extend({
+        closingLine: optional(textField(LIMITS.closingLine), null),
+      }),
+    ),
     defaultValues: {
       name: shop.name,
       phone: formatPhone(shop.phone),
       address: shop.address,
       logoUrl: shop.logoUrl,
+      closingLine: shop.closingLine ?? '',
     },
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
@@ -50,7 +59,15 @@ export function ShopDetailsScreen({
         />
       }>
       <FormProvider {...form}>
+        <LetterheadPreview />
         <ShopFields />
+        <LineField
+          control={form.control}
+          name="closingLine"
+          label={t('statements.closingLine')}
+          hint={t('statements.closingLineHint')}
+          placeholder={t('common.optional')}
+        />
       </FormProvider>
     </Screen>
   );
