@@ -1,0 +1,7 @@
+// First, because it gives Hermes TextDecoder, URL and structuredClone.
+import {registerRootComponent} from 'expo';
+
+import {App} from './App';
+import {services} from './src/native';
+
+registerRootComponent(() => <App services={services} />);
