@@ -1,3 +1,35 @@
 import type {Messages} from '../messages';
 
-export const entry: Messages['entry'] = {};
+export const entry: Messages['entry'] = {
+  account: 'খাতা',
+  partPaid: 'আংশিক জমা',
+  subtotal: 'ছাড়ের আগে',
+  paid: 'জমা',
+  party: 'পার্টি',
+  item: 'পণ্য',
+  billNo: 'বিল নম্বর',
+  reference: 'রেফারেন্স নম্বর',
+  reason: 'কারণ',
+  fromWallet: 'যে ওয়ালেট থেকে',
+  toWallet: 'যে ওয়ালেটে',
+  void: 'বাতিল করুন',
+  voidTitle: 'এই এন্ট্রি বাতিল করবেন?',
+  voidBody:
+    'এটি খাতায় কাটা অবস্থায় থাকবে, তবে হিসাব ও স্টকে ধরা হবে না। এটি আর ফেরানো যাবে না।',
+  voidIt: 'হ্যাঁ, বাতিল করুন',
+  keepIt: 'থাক',
+  voided: 'এন্ট্রি বাতিল হয়েছে',
+  isVoid: 'বাতিল। এটি আর হিসাবে নেই।',
+  history: 'কখন কী বদলেছে',
+  writtenBy: '{{name}} লিখেছেন',
+  editedBy: '{{name}} বদলেছেন',
+  voidedBy: '{{name}} বাতিল করেছেন',
+  supersededBy: '{{name}} যা বদলেছিলেন, তার জায়গায় অন্য ফোনের বদল রাখা হয়েছে',
+  owner: 'মালিক',
+  someone: 'একজন কর্মচারী',
+  source_voice: 'মুখে বলে',
+  source_scan: 'ছবি থেকে',
+  added: '{{what}} যোগ হয়েছে: {{value}}',
+  removed: '{{what}} সরানো হয়েছে: {{value}}',
+  changed: '{{what}}: আগে {{from}}, এখন {{to}}',
+};

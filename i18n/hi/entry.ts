@@ -1,3 +1,35 @@
 import type {Messages} from '../messages';
 
-export const entry: Messages['entry'] = {};
+export const entry: Messages['entry'] = {
+  account: 'खाता',
+  partPaid: 'कुछ चुकाया',
+  subtotal: 'छूट से पहले',
+  paid: 'चुकाया',
+  party: 'पार्टी',
+  item: 'चीज़',
+  billNo: 'बिल नंबर',
+  reference: 'रेफ़रेंस नंबर',
+  reason: 'वजह',
+  fromWallet: 'भेजने वाला वॉलेट',
+  toWallet: 'पाने वाला वॉलेट',
+  void: 'रद्द करें',
+  voidTitle: 'यह एंट्री रद्द करें?',
+  voidBody:
+    'यह खाते में कटी हुई दिखेगी, पर हिसाब और स्टॉक में नहीं गिनी जाएगी। इसे वापस नहीं लाया जा सकता।',
+  voidIt: 'हाँ, रद्द करें',
+  keepIt: 'रहने दें',
+  voided: 'एंट्री रद्द हुई',
+  isVoid: 'रद्द। यह अब हिसाब में नहीं है।',
+  history: 'कब क्या बदला',
+  writtenBy: '{{name}} ने लिखा',
+  editedBy: '{{name}} ने बदला',
+  voidedBy: '{{name}} ने रद्द किया',
+  supersededBy: '{{name}} के बदलाव की जगह दूसरे फ़ोन का बदलाव रखा गया',
+  owner: 'मालिक',
+  someone: 'एक कर्मचारी',
+  source_voice: 'बोलकर',
+  source_scan: 'फ़ोटो से',
+  added: '{{what}} जोड़ा: {{value}}',
+  removed: '{{what}} हटाया: {{value}}',
+  changed: '{{what}}: पहले {{from}}, अब {{to}}',
+};

@@ -1,3 +1,35 @@
 import type {Messages} from '../messages';
 
-export const entry: Messages['entry'] = {};
+export const entry: Messages['entry'] = {
+  account: 'کھاتہ',
+  partPaid: 'کچھ ادا',
+  subtotal: 'رعایت سے پہلے',
+  paid: 'ادا',
+  party: 'پارٹی',
+  item: 'چیز',
+  billNo: 'بل نمبر',
+  reference: 'حوالہ نمبر',
+  reason: 'وجہ',
+  fromWallet: 'بھیجنے والا والٹ',
+  toWallet: 'وصول کرنے والا والٹ',
+  void: 'منسوخ کریں',
+  voidTitle: 'یہ اندراج منسوخ کریں؟',
+  voidBody:
+    'یہ کھاتے میں کٹا ہوا نظر آئے گا، مگر حساب اور مال میں شمار نہیں ہوگا۔ اسے واپس نہیں لایا جا سکتا۔',
+  voidIt: 'ہاں، منسوخ کریں',
+  keepIt: 'رہنے دیں',
+  voided: 'اندراج منسوخ ہو گیا',
+  isVoid: 'منسوخ۔ یہ اب حساب میں شامل نہیں۔',
+  history: 'کب کیا بدلا',
+  writtenBy: '{{name}} نے لکھا',
+  editedBy: '{{name}} نے بدلا',
+  voidedBy: '{{name}} نے منسوخ کیا',
+  supersededBy: '{{name}} کی تبدیلی کی جگہ دوسرے فون کی تبدیلی رکھی گئی',
+  owner: 'مالک',
+  someone: 'ایک ملازم',
+  source_voice: 'بول کر',
+  source_scan: 'تصویر سے',
+  added: '{{what}} کا اضافہ: {{value}}',
+  removed: '{{what}} کو ہٹایا: {{value}}',
+  changed: '{{what}}: پہلے {{from}}، اب {{to}}',
+};

@@ -5,9 +5,11 @@ import type {
 } from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 
+import type {BillKind} from '@domain/bills';
 import type {Day} from '@domain/days';
 import type {GaveOrGot} from '@domain/dealings';
-import type {PartyType} from '@domain/records';
+import type {Paisa} from '@domain/money';
+import type {Entry, PartyType} from '@domain/records';
 
 export type PartyFilter =
   'all' | 'customers' | 'suppliers' | 'pastDue' | 'receivable' | 'payable';
@@ -20,6 +22,16 @@ export type TabParams = {
   Cashbook: {day?: Day; only?: 'in' | 'out'; walletId?: string} | undefined;
   More: undefined;
 };
+
+export interface NewBillParams {
+  kind: BillKind;
+  partyId?: string;
+  /** A first line, such as "100 of sugar". */
+  line?: {itemId: string; lineTotal: Paisa};
+  /** What was already typed into a walk-in sale. */
+  typed?: {amount: string; paid: string; walletId: string | null};
+  source?: Entry['source'];
+}
 
 /** Every screen, and what it is opened with. Features reach each other only through these. */
 export type RouteParams = {
@@ -34,7 +46,7 @@ export type RouteParams = {
 
   /** Bill view, and the same for every other kind of entry. */
   Entry: {entryId: string};
-  BillEditor: {kind: 'sale' | 'purchase'; partyId?: string} | {entryId: string};
+  BillEditor: NewBillParams | {entryId: string};
   WalkInSale: undefined;
 
   Item: {itemId: string};

@@ -1,0 +1,66 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {PARTY_TYPE_OF, type BillKind} from '@domain/bills';
+import {balanceSide} from '@i18n/describe';
+import {Avatar} from '@/components/ui/Avatar';
+import {RowGroup} from '@/components/ui/Card';
+import {FigureRow} from '@/components/ui/FigureRow';
+import {Pending} from '@/components/ui/Loaded';
+import {MenuRow} from '@/components/ui/MenuRow';
+import {Text} from '@/components/ui/Text';
+import type {DealingContext} from '@/data/dealings';
+import {useCan, useFormat} from '@/hooks/useBooks';
+import type {Reading} from '@/hooks/useRead';
+import {useWords} from '@/hooks/useWords';
+
+interface Props {
+  kind: BillKind;
+  /** Null for a bill with no party. */
+  reading: Reading<DealingContext | null>;
+  onPress(): void;
+}
+
+/** Whose bill it is. */
+export function BillParty({kind, reading, onPress}: Props): ReactNode {
+  const t = useWords();
+  const can = useCan();
+  const format = useFormat();
+  if (reading.error) return <Pending reading={reading} />;
+  if (reading.data === undefined) return <View className="h-16" />;
+  if (reading.data === null) {
+    return (
+      <RowGroup>
+        <MenuRow
+          icon={UserRound}
+          label={t(`bills.choose_${PARTY_TYPE_OF[kind]}`)}
+          detail={t(`bills.partyHint_${kind}`)}
+          onPress={onPress}
+        />
+      </RowGroup>
+    );
+  }
+
+  const {party, balance} = reading.data;
+  return (
+    <RowGroup>
+      <FigureRow
+        before={<Avatar name={party.name} />}
+        title={party.name}
+        detail={party.phone ? format.phone(party.phone) : undefined}
+        figure={t('common.change')}
+        figureTone="accent"
+        onPress={onPress}>
+        {can('seePartyBalances') && balance !== 0 && (
+          <Text size="caption" tone="label">
+            {format.parts(
+              format.money(Math.abs(balance)),
+              balanceSide(party.type, balance, t),
+            )}
+          </Text>
+        )}
+      </FigureRow>
+    </RowGroup>
+  );
+}

@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {isBill} from '@domain/entries';
+import {canChangeEntry} from '@domain/permissions';
+import type {Entry, NamedEntry} from '@domain/records';
+import {EntryRow} from '@/components/ledger/EntryRow';
+import {InvoiceTiles} from '@/components/sharing/InvoiceTiles';
+import {ActionTile} from '@/components/ui/ActionTile';
+import {RowGroup} from '@/components/ui/Card';
+import {amend} from '@/data/save';
+import {useOpenShop} from '@/hooks/useBooks';
+import {useTask} from '@/hooks/useTask';
+import {useWords} from '@/hooks/useWords';
+import {ask} from '@/store/dialog';
+import {showDone} from '@/store/toast';
+
+type Editor =
+  'BillEditor' | 'Transfer' | 'StockCount' | 'CashEntry' | 'Dealing';
+
+function editorOf({kind, partyId}: Entry): Editor {
+  if (isBill(kind)) return 'BillEditor';
+  if (kind === 'transfer') return 'Transfer';
+  if (kind === 'stock_count') return 'StockCount';
+  return partyId === null ? 'CashEntry' : 'Dealing';
+}
+
+export function EntryActions({entry}: {entry: NamedEntry}): ReactNode {
+  const t = useWords();
+  const {books, member} = useOpenShop();
+  const {navigate} = useNavigation();
+
+  const voiding = useTask(async () => {
+    const agreed = await ask({
+      title: t('entry.voidTitle'),
+      message: t('entry.voidBody'),
+      detail: (
+        <RowGroup>
+          <EntryRow entry={entry} />
+        </RowGroup>
+      ),
+      yes: t('entry.voidIt'),
+      no: t('entry.keepIt'),
+      danger: true,
+    });
+    if (!agreed) return;
+    await amend(books, 'entries', entry.id, {status: 'void'});
+    showDone(t('entry.voided'));
+  });
+
+  return (
+    <View className="flex-row gap-2">
+      {isBill(entry.kind) && <InvoiceTiles entry={entry} />}
+      {entry.status === 'active' && canChangeEntry(member, entry) && (
+        <>
+          <ActionTile
+            icon={Pencil}
+            label={t('common.edit')}
+            onPress={() => navigate(editorOf(entry), {entryId: entry.id})}
+          />
+          <ActionTile
+            icon={Ban}
+            label={t('entry.void')}
+            onPress={voiding.run}
+          />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState, type ReactNode} from 'react';
+import {FormProvider, useForm} from 'react-hook-form';
+
+import {problem} from '@domain/fields';
+import {searchKey} from '@domain/text';
+import {ItemFields} from '@/components/items/ItemFields';
+import {itemFormSchema, type ItemBasics} from '@/components/items/itemForm';
+import {Button} from '@/components/ui/Button';
+import {newItem} from '@/data/blanks';
+import {readItem, type StockedItem} from '@/data/items';
+import {save} from '@/data/save';
+import {useBooks} from '@/hooks/useBooks';
+import {useTask} from '@/hooks/useTask';
+import {useWords} from '@/hooks/useWords';
+
+interface Props {
+  /** What was searched for. */
+  name: string;
+  items: StockedItem[];
+  onSaved(item: StockedItem): void;
+}
+
+/** A new item from only a name, a unit and a price. */
+export function QuickItemForm({name, items, onSaved}: Props): ReactNode {
+  const t = useWords();
+  const books = useBooks();
+  const [id] = useState(books.newId);
+  const form = useForm({
+    resolver: zodResolver(
+      itemFormSchema.refine(
+        typed =>
+          items.every(
+            item => item.id === id || item.nameKey !== searchKey(typed.name),
+          ),
+        {path: ['name'], error: problem('bills.itemExists')},
+      ),
+    ),
+    defaultValues: {name, unit: '', salePrice: ''},
+  });
+
+  const saving = useTask(async (fields: ItemBasics) => {
+    await save(books, 'items', newItem(books, {...fields, id}));
+    onSaved(await readItem(books, id));
+  });
+
+  return (
+    <FormProvider {...form}>
+      <ItemFields autoFocus={name === ''} />
+      <Button
+        label={t('bills.addToBill')}
+        busy={saving.busy}
+        onPress={form.handleSubmit(saving.run)}
+      />
+    </FormProvider>
+  );
+}

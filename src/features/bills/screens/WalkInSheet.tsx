@@ -1,0 +1,109 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+
+import type {Wallet} from '@domain/records';
+import {AmountField} from '@/components/form/fields';
+import {PartyPicker} from '@/components/ledger/PartyPicker';
+import {Button} from '@/components/ui/Button';
+import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
+import {TextButton} from '@/components/ui/TextButton';
+import {listWallets} from '@/data/wallets';
+import {useBooks} from '@/hooks/useBooks';
+import {useRead} from '@/hooks/useRead';
+import {useWords} from '@/hooks/useWords';
+import type {NewBillParams, ScreenProps} from '@/navigation/routes';
+import {blankBill, isBegun} from '../billForm';
+import {BillOutcome} from '../components/BillOutcome';
+import {PaymentFields} from '../components/PaymentFields';
+import {useBillForm} from '../useBillForm';
+
+/** A cash sale that is only an amount. */
+export function WalkInSheet({
+  navigation,
+}: ScreenProps<'WalkInSale'>): ReactNode {
+  const reading = useRead(['wallets'], listWallets);
+  return (
+    <LoadedSheet reading={reading} onClose={navigation.goBack}>
+      {wallets => (
+        <WalkInForm
+          wallets={wallets}
+          onFullBill={params => navigation.replace('BillEditor', params)}
+          onClose={() => navigation.goBack()}
+        />
+      )}
+    </LoadedSheet>
+  );
+}
+
+interface FormProps {
+  wallets: Wallet[];
+  onFullBill(params: NewBillParams): void;
+  onClose(): void;
+}
+
+function WalkInForm({wallets, onFullBill, onClose}: FormProps): ReactNode {
+  const t = useWords();
+  const {newId} = useBooks();
+  const [blank] = useState(() => blankBill(newId(), 'sale', wallets));
+  const [picking, setPicking] = useState(false);
+  const {form, saving} = useBillForm(blank, {
+    onSaved: onClose,
+    onPartyNeeded: () => setPicking(true),
+  });
+  const bill = form.watch();
+
+  function goOn(partyId?: string): void {
+    const {amount, paid, walletId} = bill;
+    onFullBill({
+      kind: 'sale',
+      partyId,
+      typed: {amount, paid: bill.paidInFull ? amount : paid, walletId},
+    });
+  }
+
+  return (
+    <>
+      <Sheet
+        title={t('ledger.walkInSale')}
+        unsaved={isBegun(bill)}
+        onClose={onClose}>
+        <AmountField
+          large
+          hideLabel
+          autoFocus
+          control={form.control}
+          name="amount"
+          label={t('common.amount')}
+        />
+        <PaymentFields form={form} bill={bill} wallets={wallets} />
+        <BillOutcome bill={bill} wallets={wallets} />
+        <Button
+          label={t('common.save')}
+          busy={saving.busy}
+          onPress={saving.run}
+        />
+        <View className="flex-row flex-wrap justify-around gap-x-4">
+          <TextButton
+            icon={ListPlus}
+            label={t('bills.addItems')}
+            onPress={() => goOn()}
+          />
+          <TextButton
+            icon={UserRound}
+            label={t('bills.choose_customer')}
+            onPress={() => setPicking(true)}
+          />
+        </View>
+      </Sheet>
+      {picking && (
+        <PartyPicker
+          type="customer"
+          onPick={goOn}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
