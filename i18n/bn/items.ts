@@ -42,4 +42,6 @@ export const items: Messages['items'] = {
   onShelf: 'গোনা পরিমাণ',
   countNote: 'নোট, যেমন নষ্ট বা ভাঙা',
   counted: '{{name}} গোনা হয়েছে: {{quantity}}',
+  choose: 'পণ্য বাছুন',
+  changeItem: 'অন্য পণ্যে সরান',
 };

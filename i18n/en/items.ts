@@ -18,7 +18,7 @@ export const items = {
     'Add what you sell, and every bill will keep its stock and cost up to date.',
   sellsAt: 'Price {{amount}}',
   costs: 'Avg. cost {{amount}}',
-  atPrice: 'at {{amount}}',
+  atPrice: 'at\u00A0{{amount}}',
   running: 'Stock {{quantity}}',
   inStock: 'In stock',
   averageCost: 'Average cost',
@@ -41,4 +41,6 @@ export const items = {
   onShelf: 'Quantity counted',
   countNote: 'Note, such as spoiled or broken',
   counted: '{{name}} counted: {{quantity}}',
+  choose: 'Choose an item',
+  changeItem: 'Move to another item',
 };

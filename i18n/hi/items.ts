@@ -42,4 +42,6 @@ export const items: Messages['items'] = {
   onShelf: 'गिनी हुई मात्रा',
   countNote: 'नोट, जैसे ख़राब या टूटा हुआ',
   counted: '{{name}} की गिनती: {{quantity}}',
+  choose: 'चीज़ चुनें',
+  changeItem: 'दूसरी चीज़ में डालें',
 };

@@ -43,4 +43,6 @@ export const items: Messages['items'] = {
   onShelf: 'گنی ہوئی مقدار',
   countNote: 'نوٹ، جیسے خراب یا ٹوٹا ہوا',
   counted: '{{name}} کی گنتی: {{quantity}}',
+  choose: 'چیز چنیں',
+  changeItem: 'دوسری چیز میں ڈالیں',
 };

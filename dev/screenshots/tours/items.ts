@@ -16,7 +16,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('stock-count');
   await phone.tap(t('common.close'), t('common.discard'), t('items.edit'));
   await draw('item-form');
-  await phone.tap(t('common.back'));
+  await phone.tap(t('common.back'), t('common.back'));
   await addItem(phone, {name: 'Sugar'});
   await draw('item-repeated');
 };

@@ -35,6 +35,7 @@ export function ItemForm({item, onSaved, onAnother}: Props): ReactNode {
   const can = useCan();
   const books = useBooks();
   const isNew = onAnother !== undefined;
+  const setsOpening = isNew || can('changeOpeningFigures');
   const form = useForm({
     resolver: zodResolver(stockedItemSchema),
     defaultValues: typedStockedItem(item),
@@ -44,8 +45,12 @@ export function ItemForm({item, onSaved, onAnother}: Props): ReactNode {
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   const saving = useTask(
-    async (fields: StockedItemFields, then: () => void) => {
-      const edited = {...item, ...fields};
+    async (
+      {openingQty, openingCost, ...fields}: StockedItemFields,
+      then: () => void,
+    ) => {
+      const opening = setsOpening && {openingQty, openingCost};
+      const edited = {...item, ...fields, ...opening};
       if (
         edited.name !== item.name &&
         !(await confirmNameIsNew(books, edited, t))
@@ -81,7 +86,7 @@ export function ItemForm({item, onSaved, onAnother}: Props): ReactNode {
       <FormProvider {...form}>
         <ItemFields autoFocus={isNew} />
       </FormProvider>
-      {(isNew || can('changeOpeningFigures')) && (
+      {setsOpening && (
         <View className="gap-1.5">
           <View className="flex-row gap-3">
             <View className="flex-1">

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
 import {quantityOrZeroField} from '@domain/fields';
@@ -12,6 +12,7 @@ import {useEntryId} from '@/components/ledger/useEntryId';
 import {Button} from '@/components/ui/Button';
 import {Notice} from '@/components/ui/Notice';
 import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
+import {TextButton} from '@/components/ui/TextButton';
 import {newEntry} from '@/data/blanks';
 import {readCountContext} from '@/data/items';
 import {save} from '@/data/save';
@@ -22,6 +23,7 @@ import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import type {ScreenProps} from '@/navigation/routes';
 import {showDone} from '@/store/toast';
+import {ItemPicker} from '../components/ItemPicker';
 import {countFormSchema, type CountFields} from '../stockForms';
 
 /** A count of what is on the shelf, new or edited. */
@@ -31,8 +33,11 @@ export function StockCountSheet({
 }: ScreenProps<'StockCount'>): ReactNode {
   const isNew = 'itemId' in params;
   const entryId = useEntryId(isNew ? undefined : params.entryId);
-  const reading = useRead(['stockCount', entryId], books =>
-    readCountContext(books, entryId, isNew ? params.itemId : undefined),
+  const [itemId, setItemId] = useState(isNew ? params.itemId : undefined);
+  const reading = useRead(
+    ['stockCount', entryId, itemId],
+    books => readCountContext(books, entryId, itemId),
+    {keepPrevious: true},
   );
   return (
     <LoadedSheet reading={reading} onClose={navigation.goBack}>
@@ -41,6 +46,7 @@ export function StockCountSheet({
           item={item}
           entryId={entryId}
           editing={isNew ? undefined : entry}
+          onMove={setItemId}
           onClose={navigation.goBack}
         />
       )}
@@ -52,12 +58,20 @@ interface FormProps {
   item: Item;
   entryId: string;
   editing?: Entry;
+  onMove(itemId: string): void;
   onClose(): void;
 }
 
-function CountForm({item, entryId, editing, onClose}: FormProps): ReactNode {
+function CountForm({
+  item,
+  entryId,
+  editing,
+  onMove,
+  onClose,
+}: FormProps): ReactNode {
   const t = useWords();
   const {books, today, format} = useOpenShop();
+  const [moving, setMoving] = useState(false);
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(countFormSchema(today)),
     defaultValues: editing
@@ -75,7 +89,7 @@ function CountForm({item, entryId, editing, onClose}: FormProps): ReactNode {
   const datedCount = (): Unsaved<Entry> =>
     newEntry(books, {...editing, kind: 'stock_count', id: entryId, date});
   const {data: inBook} = useRead(
-    ['qtyBeforeCount', entryId, date],
+    ['qtyBeforeCount', entryId, item.id, date],
     () => readQtyBeforeCount(books, item.id, datedCount()),
     {keepPrevious: true},
   );
@@ -99,43 +113,60 @@ function CountForm({item, entryId, editing, onClose}: FormProps): ReactNode {
     onClose();
   });
 
+  function moveTo(itemId: string): void {
+    setMoving(false);
+    onMove(itemId);
+  }
+
+  const isMoved = editing !== undefined && editing.lines[0].itemId !== item.id;
   return (
-    <Sheet
-      title={t('items.countTitle', {name: item.name})}
-      unsaved={formState.isDirty}
-      onClose={onClose}>
-      {!editing && <Notice wash="late" text={t('items.countAdvice')} />}
-      <QuantityField
-        large
-        autoFocus={!editing}
-        control={control}
-        name="qty"
-        label={t('items.onShelf')}
-        unit={item.unit}
-      />
-      {editing ? (
-        <DayAndNoteFields control={control} />
-      ) : (
-        <LineField
-          hideLabel
+    <>
+      <Sheet
+        title={t('items.countTitle', {name: item.name})}
+        unsaved={formState.isDirty || isMoved}
+        onClose={onClose}>
+        {!editing && <Notice wash="late" text={t('items.countAdvice')} />}
+        <QuantityField
+          large
+          autoFocus={!editing}
           control={control}
-          name="note"
-          label={t('dealings.privateNote')}
-          placeholder={t('items.countNote')}
+          name="qty"
+          label={t('items.onShelf')}
+          unit={item.unit}
         />
-      )}
-      {inBook !== undefined && (
-        <CountOutcome
-          inBook={inBook}
-          counted={quantityOrZeroField.safeParse(typedQty).data}
-          write={qty => format.quantity(qty, item.unit)}
+        {editing ? (
+          <DayAndNoteFields control={control} />
+        ) : (
+          <LineField
+            hideLabel
+            control={control}
+            name="note"
+            label={t('dealings.privateNote')}
+            placeholder={t('items.countNote')}
+          />
+        )}
+        {inBook !== undefined && (
+          <CountOutcome
+            inBook={inBook}
+            counted={quantityOrZeroField.safeParse(typedQty).data}
+            write={qty => format.quantity(qty, item.unit)}
+          />
+        )}
+        <Button
+          label={t('common.save')}
+          busy={saving.busy}
+          onPress={handleSubmit(saving.run)}
         />
+        {editing && (
+          <TextButton
+            label={t('items.changeItem')}
+            onPress={() => setMoving(true)}
+          />
+        )}
+      </Sheet>
+      {moving && (
+        <ItemPicker onPick={moveTo} onClose={() => setMoving(false)} />
       )}
-      <Button
-        label={t('common.save')}
-        busy={saving.busy}
-        onPress={handleSubmit(saving.run)}
-      />
-    </Sheet>
+    </>
   );
 }
