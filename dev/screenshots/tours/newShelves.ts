@@ -32,11 +32,14 @@ export const tour: Tour = async ({phone, t, draw}) => {
     cost: LARGEST,
     lowAt: '5',
   });
+  await phone.sees(t('ledger.items', {count: 2}));
   await draw('items-largest');
   await openItem(phone, LONGEST_NAME);
   await draw('item-largest');
   await phone.tap(t('common.back'));
   await addWallet(phone, {kind: 'bank', name: LONGEST_NAME, opening: LARGEST});
   await cashOut(phone, {amount: LARGEST, note: LONGEST_NAME});
+  await phone.doesNotSee(t('cashbook.whatFor'));
+  await phone.sees(`−Rs ${LARGEST}`);
   await draw('cashbook-largest');
 };
