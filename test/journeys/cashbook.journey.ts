@@ -5,6 +5,7 @@ import {
   countCash,
   transfer,
 } from '@dev/driver/cashbook';
+import {addParty} from '@dev/driver/parties';
 import {expect, test} from '@test/support/journey';
 
 test('cash out with no note gets a message, and the form keeps its amount', async ({
@@ -47,4 +48,32 @@ test('a UPI wallet is not saved with an ID that nobody could pay to', async ({
 }) => {
   await addWallet(phone, {kind: 'upi', payTo: 'noor store'});
   await phone.sees('Enter a UPI ID like name@bank, with no spaces');
+});
+
+test('a transfer written the wrong way round is turned by an edit', async ({
+  phone,
+}) => {
+  await addWallet(phone, {kind: 'bank', opening: '5000'});
+  await transfer(phone, {amount: '3000', from: 'Cash', to: 'Bank'});
+  await phone.tap('Cash to Bank…', 'Edit', 'Bank', 'Save', 'Back');
+  await phone.sees('Cash Rs 3,000 Bank Rs 2,000');
+});
+
+test("yesterday's cash in, moved to a customer's account, lowers what they owe", async ({
+  phone,
+}) => {
+  await phone.setDay('2026-12-31');
+  await addParty(phone, {name: 'Bilal', opening: '3000', since: '2026-10-17'});
+  await phone.sees('Bilal owes you');
+  await phone.tap('Back');
+  await cashIn(phone, {amount: '900', note: 'Unknown', date: '2026-12-30'});
+  await phone.tap('Previous day', 'Unknown…', 'Edit');
+  await phone.tap(
+    "Move to a party's account",
+    'Bilal…',
+    'Save',
+    'Back',
+    'Home',
+  );
+  await phone.sees('Receivable Rs 2,100');
 });

@@ -56,3 +56,15 @@ test("correcting an item's opening cost revalues its stock", async ({
   await phone.tap('Save');
   await phone.sees('Average cost Rs 150 Stock value Rs 3,000');
 });
+
+test('a count moved to another item gives the first its stock back', async ({
+  phone,
+}) => {
+  await addItem(phone, SUGAR);
+  await addItem(phone, {...SUGAR, name: 'Rice', stock: '9'});
+  await countStock(phone, 'Sugar', '8');
+  await phone.tap('Stock counted…', 'Edit', 'Move to another item', 'Rice…');
+  await phone.sees('In the book 9 kg Short by 1 kg');
+  await phone.tap('Save', 'Back');
+  await phone.sees('In stock 20 kg');
+});

@@ -15,7 +15,18 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await phone.type(t('common.amount'), '1500');
   await phone.tap(t('common.save'));
   await draw('cash-out');
+  await phone.type(t('cashbook.whatFor'), 'Delivery van');
+  await phone.tap(
+    t('common.save'),
+    'Delivery van…',
+    t('common.edit'),
+    t('cashbook.giveParty'),
+    'Madina…',
+  );
+  await phone.sees(t('cashbook.onAccountOf', {name: 'Madina Traders'}));
+  await draw('cash-out-to-party');
   await discard();
+  await phone.tap(t('common.back'));
   await phone.tap(t('ledger.transfer'));
   await phone.type(t('common.amount'), '5000');
   await draw('transfer');
