@@ -48,6 +48,10 @@ async function samplePapers(): Promise<Record<string, Paper>> {
   // No one in the sample shop buys enough to fill five pages, so the hotel takes on others' entries too.
   const busy = {
     ...sources['Zubair Hotel'],
+    units: Object.assign(
+      {},
+      ...Object.values(sources).map(source => source.units),
+    ),
     entries: ['Zubair Hotel', 'Ali', 'Farzana', 'Nasreen', 'Rukhsana']
       .flatMap(name => sources[name].entries)
       .sort(inBookOrder),

@@ -26,10 +26,10 @@ export interface Table {
   rows: Row[];
 }
 
-const LEAST_CELL = 52;
+const LEAST_FIGURE_COLUMN = 76;
 const LEAST_WIDE_COLUMN = 190;
-/** Where the wide column is narrower than this, lines under it run on to the table's end. */
-const LEAST_UNDER = 280;
+/** Where the wide column is narrower than this, lines under it run on into the next. */
+const LEAST_UNDER = 260;
 /** A row that is taller, with its lines, may go on over the page. */
 const MOST_KEPT_TOGETHER = 170;
 const PADDING = 2 * CELL.x;
@@ -42,15 +42,17 @@ interface Grid {
 
 function gridOf({columns, rows}: Table, width: number): Grid {
   const wideAt = columns.findIndex(column => column.look === 'wide');
-  const wanted = columns.map(({head}, at) =>
-    at === wideAt
-      ? 0
-      : 2 * PADDING +
-        rows.reduce(
-          (most, row) => Math.max(most, row.cells[at].width),
-          Math.max(label(head).width, LEAST_CELL),
-        ),
-  );
+  const wanted = columns.map(({head, look}, at) => {
+    if (look === 'wide') return 0;
+    const cells = rows.reduce(
+      (most, row) => Math.max(most, row.cells[at].width),
+      label(head).width,
+    );
+    return Math.max(
+      cells + 2 * PADDING,
+      look === 'end' ? LEAST_FIGURE_COLUMN : 0,
+    );
+  });
   const share = Math.min(
     1,
     (width - LEAST_WIDE_COLUMN) / sumOf(wanted, each => each),
@@ -85,8 +87,10 @@ function drawUnder(
   line: Block,
   isLast: boolean,
 ): Drawn {
-  const spanned =
-    widths[wideAt] < LEAST_UNDER ? widths.slice(wideAt) : [widths[wideAt]];
+  const spanned = widths.slice(
+    wideAt,
+    wideAt + (widths[wideAt] < LEAST_UNDER ? 2 : 1),
+  );
   const part = line.draw(sumOf(spanned, each => each) - PADDING);
   const before = widths.slice(0, wideAt).map(() => html`<td></td>`);
   return {

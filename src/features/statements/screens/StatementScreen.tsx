@@ -42,8 +42,9 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
   const books = useBooks();
   const appLanguage = useLanguage();
   const [choice, setChoice] = useState<PeriodChoice>(USUAL_PERIOD);
-  const [language, setLanguage] = useState(party.language ?? appLanguage);
+  const [picked, setPicked] = useState<Language>();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
+  const language = picked ?? party.language ?? appLanguage;
 
   const period = useMemo(() => periodFor(source, choice), [source, choice]);
   const statement = useMemo(
@@ -56,7 +57,7 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
   );
 
   const changingLanguage = useTask(async (chosen: Language) => {
-    setLanguage(chosen);
+    setPicked(chosen);
     if (can('manageParties'))
       await amend(books, 'parties', party.id, {language: chosen});
   });
@@ -76,7 +77,9 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
       }
       footer={
         statement && (
-          <ShareButtons request={{partyId: party.id, period, language}} />
+          <ShareButtons
+            request={{partyId: party.id, period, language: picked}}
+          />
         )
       }>
       <PeriodPicker choice={choice} period={period} onChange={setChoice} />
