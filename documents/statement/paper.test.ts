@@ -136,7 +136,7 @@ test('names with markup in them are printed as typed, in a file with a valid nam
   expect(wordsOf(paper)).toContain(
     'A & B <Sons> · +92 300 1234567 · Statement for R/K "Stores"',
   );
-  expect(paper.name).toBe('A-B-Sons_R-K-Stores_1-31-December-2026.pdf');
+  expect(paper.name).toBe('A-B-Sons_R-K-Stores_2026-12-01-to-2026-12-31.pdf');
 });
 
 test("the longest Bengali names still fit in a file's name", async () => {

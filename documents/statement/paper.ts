@@ -8,7 +8,7 @@ import {pagedHtml, type Paper} from '../pages';
 import {addressee, figureStrip, headline} from '../parts';
 import {pdfName} from '../pdfName';
 import {qrCode} from '../qrCode';
-import {wordingFor, type Wording} from '../wording';
+import type {Wording} from '../wording';
 import {
   ageingInWords,
   asOfWords,
@@ -118,10 +118,8 @@ export function statementPaper(
     debt && unpaidTable(debt, party.type, wording),
     howToPay && payment(howToPay, wording),
   ];
-  // In English, the period is never too long for the file's name.
-  const dates = wordingFor('en', shop, madeOn).format.period(period);
   return {
     html: pagedHtml(heading, sections, wording),
-    name: pdfName(shop.name, party.name, dates),
+    name: pdfName(shop.name, party.name, `${period.from} to ${period.to}`),
   };
 }

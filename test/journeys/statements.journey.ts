@@ -1,4 +1,5 @@
-import {addDealing, addParty} from '@dev/driver/parties';
+import {editBill, writeBill} from '@dev/driver/bills';
+import {addDealing, addParty, openParty} from '@dev/driver/parties';
 import {expect, test} from '@test/support/journey';
 import {logoPng} from '@test/support/logoPng';
 import {sharedPdf} from '@test/support/pdf';
@@ -126,4 +127,45 @@ test('the letterhead shows as it is typed, and then goes on the statement', asyn
   expect((await sharedPdf(phone)).text).toMatch(
     /^Noor General Store Mall Road, Murree .* Closed on Fridays/,
   );
+});
+
+async function billToBilal(phone) {
+  await addParty(phone, BILAL);
+  await phone.sees('Statement PDF');
+  await phone.tap('Back');
+  await writeBill(phone, 'sale', {
+    party: 'Bilal',
+    lines: [{text: 'Rope', qty: '2', price: '150'}],
+    paid: '100',
+  });
+}
+
+test('a statement shared again after a bill is edited has the edit', async ({
+  phone,
+}) => {
+  await billToBilal(phone);
+  await phone.tap('Back');
+  await openParty(phone, 'Bilal');
+  await phone.tap('Share to WhatsApp');
+  expect((await sharedPdf(phone)).text).toContain('Rope 2 × 150 300');
+  await phone.tap('Bill A-101…');
+  await editBill(phone, 'sale', {change: {Rope: {qty: '3'}}});
+  await phone.tap('Back', 'Share to WhatsApp');
+  expect((await sharedPdf(phone, 2)).text).toContain('Rope 3 × 150 450');
+});
+
+test("Bill view sends the invoice to the party's chat, or to the share sheet", async ({
+  phone,
+}) => {
+  const text = expect.stringMatching(
+    /Rope 2 150 300 .* Left on this bill Rs 200 .* Rs 700 .* Rs 900/,
+  );
+  await billToBilal(phone);
+  await phone.tap('Share');
+  expect(await sharedPdf(phone)).toMatchObject({
+    to: 'WhatsApp to +923012345678',
+    text,
+  });
+  await phone.tap('A4 PDF');
+  expect(await sharedPdf(phone, 2)).toMatchObject({to: 'Share sheet', text});
 });
