@@ -3,7 +3,6 @@ import {generatePDF} from 'react-native-html-to-pdf';
 
 import type {PdfMaker} from '@/services/documents';
 import {colors} from '@/theme/colors';
-import {tidyPdfName} from './pdfName';
 
 // Unless it is told, iOS pads the page by 10 points and paints it beige.
 const A4_PAGE = {width: 595, height: 842, padding: 0, bgColor: colors.white};
@@ -19,10 +18,10 @@ export const pdfMaker: PdfMaker = {
     const {filePath} = await generatePDF({html, ...A4_PAGE});
     const folder = new Directory(pdfs, String(Date.now()));
     folder.create({intermediates: true});
-    const pdf = new File(folder, tidyPdfName(name));
+    const pdf = new File(folder, name);
     // iOS reports success even when it wrote nothing. The move then throws.
     await new File(`file://${filePath}`).move(pdf);
-    return {uri: pdf.uri, name: pdf.name};
+    return {uri: pdf.uri, name};
   },
 
   async clearBefore(moment) {
