@@ -66,4 +66,6 @@ export const bills: Messages['bills'] = {
   discardTitle: 'এই বিল বাদ দেবেন?',
   freeLineHint: 'যে জিনিসের স্টক রাখেন না',
   itemExists: 'এই নামের পণ্য আগেই আছে',
+  owesYou: '{{amount}} পাবেন',
+  youOwe: '{{amount}} দেবেন',
 };

@@ -92,10 +92,27 @@ const payment: Tour = async ({phone, t, draw}) => {
   await addDealing(phone, 'got', '1000');
   await phone.tap(t('common.back'), t('tabs.home'), 'Bilal…');
   await draw('entry-payment');
+  await phone.tap(t('common.back'));
+};
+
+const longest: Tour = async ({phone, t, draw}) => {
+  const name =
+    'Haji Muhammad Abdul Rehman and Sons Wholesale Karyana Merchants, Old Grain Bazar';
+  await phone.tap(
+    t('home.newSale'),
+    `${t('bills.choose_customer')}…`,
+    t('parties.new_customer'),
+  );
+  await phone.type(t('common.name'), name);
+  await phone.tap(t('common.add'));
+  await fillBill(phone, 'sale', {lines: [{text: name, price: '999999998.99'}]});
+  await draw('bill-editor-longest');
+  await saveBill(phone);
+  await draw('bill-view-longest');
 };
 
 export const tour: Tour = async stage => {
   await stage.phone.signIn(LOGINS.owner.phone);
-  for (const part of [sale, history, purchase, walkIn, payment])
+  for (const part of [sale, history, purchase, walkIn, payment, longest])
     await part(stage);
 };

@@ -22,6 +22,10 @@ export function lineSum(
   return `${format.quantity(qty, entry.units[at])} × ${format.amount(unitPrice)}`;
 }
 
+function unbroken(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** Each fact has a key that is the same in every version. */
 function factsOf(
   entry: DetailedEntry,
@@ -52,7 +56,9 @@ function factsOf(
     entry.lines.forEach((line, at) =>
       facts.set(`${line.id} ${line.description}`, {
         what: line.description,
-        value: `${lineSum(entry, at, format)} = ${format.amount(line.lineTotal)}`,
+        value: unbroken(
+          `${lineSum(entry, at, format)} = ${format.amount(line.lineTotal)}`,
+        ),
       }),
     );
     add('ledger.discount', entry.discount > 0 && format.money(entry.discount));

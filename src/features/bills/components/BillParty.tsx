@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {PARTY_TYPE_OF, type BillKind} from '@domain/bills';
-import {balanceSide} from '@i18n/describe';
 import {Avatar} from '@/components/ui/Avatar';
 import {RowGroup} from '@/components/ui/Card';
 import {FigureRow} from '@/components/ui/FigureRow';
@@ -54,10 +53,9 @@ export function BillParty({kind, reading, onPress}: Props): ReactNode {
         onPress={onPress}>
         {can('seePartyBalances') && balance !== 0 && (
           <Text size="caption" tone="label">
-            {format.parts(
-              format.money(Math.abs(balance)),
-              balanceSide(party.type, balance, t),
-            )}
+            {t(balance > 0 ? 'bills.owesYou' : 'bills.youOwe', {
+              amount: format.money(Math.abs(balance)),
+            })}
           </Text>
         )}
       </FigureRow>

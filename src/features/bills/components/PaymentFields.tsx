@@ -8,16 +8,16 @@ import {useCan, useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {figuresOf, type BillForm, type TypedBill} from '../billForm';
 import {changeBill} from '../useBillForm';
+import {WalletChips} from './WalletChips';
 
 interface Props {
   form: BillForm;
   bill: TypedBill;
   wallets: Wallet[];
-  large?: boolean;
 }
 
 /** What was handed over, through which wallet, and where any change goes. */
-export function PaymentFields({form, bill, wallets, large}: Props): ReactNode {
+export function PaymentFields({form, bill, wallets}: Props): ReactNode {
   const t = useWords();
   const can = useCan();
   const format = useFormat();
@@ -28,7 +28,7 @@ export function PaymentFields({form, bill, wallets, large}: Props): ReactNode {
   return (
     <>
       <AmountField
-        large={large}
+        large
         control={form.control}
         name="paid"
         label={t('bills.paid')}
@@ -44,16 +44,7 @@ export function PaymentFields({form, bill, wallets, large}: Props): ReactNode {
           )
         }
       />
-      <ChoiceField
-        hideLabel
-        control={form.control}
-        name="walletId"
-        label={t('common.wallet')}
-        choices={wallets.map(wallet => ({
-          value: wallet.id,
-          label: wallet.name,
-        }))}
-      />
+      <WalletChips form={form} wallets={wallets} />
       {hasParty &&
         total > 0 &&
         extra > 0 &&

@@ -49,13 +49,13 @@ export function EntryScreen({
     <LoadedScreen reading={reading}>
       {({entry, versions}) => (
         <Screen title={entryTitle(entry, t)} footer={nextBillButton(entry)}>
+          <EntryActions entry={entry} />
           <EntryCard
             entry={entry}
             onOpenParty={
               can(member, 'seePartyBalances') ? openParty : undefined
             }
           />
-          <EntryActions entry={entry} />
           <EntryHistory versions={versions} />
         </Screen>
       )}

@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {plainAmount} from '@domain/money';
 import type {Wallet} from '@domain/records';
 import {AmountField} from '@/components/form/fields';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
@@ -14,9 +15,9 @@ import {useBooks} from '@/hooks/useBooks';
 import {useRead} from '@/hooks/useRead';
 import {useWords} from '@/hooks/useWords';
 import type {NewBillParams, ScreenProps} from '@/navigation/routes';
-import {blankBill, isBegun} from '../billForm';
+import {blankBill, figuresOf, isBegun} from '../billForm';
 import {BillOutcome} from '../components/BillOutcome';
-import {PaymentFields} from '../components/PaymentFields';
+import {WalletChips} from '../components/WalletChips';
 import {useBillForm} from '../useBillForm';
 
 /** A cash sale that is only an amount. */
@@ -53,13 +54,14 @@ function WalkInForm({wallets, onFullBill, onClose}: FormProps): ReactNode {
     onPartyNeeded: () => setPicking(true),
   });
   const bill = form.watch();
+  const {total, unpaid, change} = figuresOf(bill);
 
   function goOn(partyId?: string): void {
     const {amount, paid, walletId} = bill;
     onFullBill({
       kind: 'sale',
       partyId,
-      typed: {amount, paid: bill.paidInFull ? amount : paid, walletId},
+      typed: {amount, paid, walletId},
     });
   }
 
@@ -69,16 +71,31 @@ function WalkInForm({wallets, onFullBill, onClose}: FormProps): ReactNode {
         title={t('ledger.walkInSale')}
         unsaved={isBegun(bill)}
         onClose={onClose}>
-        <AmountField
-          large
-          hideLabel
-          autoFocus
-          control={form.control}
-          name="amount"
-          label={t('common.amount')}
-        />
-        <PaymentFields form={form} bill={bill} wallets={wallets} />
-        <BillOutcome bill={bill} wallets={wallets} />
+        {/* Side by side, so that Save stays above a small phone's keyboard. */}
+        <View className="flex-row gap-3">
+          <View className="flex-1">
+            <AmountField
+              large
+              autoFocus
+              control={form.control}
+              name="amount"
+              label={t('common.amount')}
+            />
+          </View>
+          <View className="flex-1">
+            <AmountField
+              large
+              control={form.control}
+              name="paid"
+              label={t('bills.paid')}
+              placeholder={plainAmount(total)}
+            />
+          </View>
+        </View>
+        <WalletChips form={form} wallets={wallets} />
+        {total > 0 && (unpaid > 0 || change > 0) && (
+          <BillOutcome bill={bill} wallets={wallets} />
+        )}
         <Button
           label={t('common.save')}
           busy={saving.busy}
