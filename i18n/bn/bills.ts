@@ -65,7 +65,6 @@ export const bills: Messages['bills'] = {
   discardBill: 'এই বিল বাদ দিন',
   discardTitle: 'এই বিল বাদ দেবেন?',
   freeLineHint: 'যে জিনিসের স্টক রাখেন না',
-  itemExists: 'এই নামের পণ্য আগেই আছে',
   owesYou: '{{amount}} পাবেন',
   youOwe: '{{amount}} দেবেন',
 };

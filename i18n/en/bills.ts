@@ -63,7 +63,6 @@ export const bills = {
   discardBill: 'Discard this bill',
   discardTitle: 'Discard this bill?',
   freeLineHint: "Anything you don't keep stock of",
-  itemExists: 'You already have an item with this name',
   owesYou: 'Owes you {{amount}}',
   youOwe: 'You owe {{amount}}',
 };

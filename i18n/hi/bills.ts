@@ -64,7 +64,6 @@ export const bills: Messages['bills'] = {
   discardBill: 'यह बिल मिटाएँ',
   discardTitle: 'यह बिल मिटा दें?',
   freeLineHint: 'वह चीज़ जिसका स्टॉक नहीं रखते',
-  itemExists: 'इस नाम की चीज़ पहले से है',
   owesYou: '{{amount}} लेने हैं',
   youOwe: '{{amount}} देने हैं',
 };

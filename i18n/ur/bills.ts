@@ -65,7 +65,6 @@ export const bills: Messages['bills'] = {
   discardBill: 'یہ بل مٹا دیں',
   discardTitle: 'یہ بل مٹا دیں؟',
   freeLineHint: 'وہ چیز جس کا اسٹاک نہیں رکھتے',
-  itemExists: 'اس نام کی چیز پہلے سے موجود ہے',
   owesYou: '{{amount}} لینے ہیں',
   youOwe: '{{amount}} دینے ہیں',
 };

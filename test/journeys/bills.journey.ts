@@ -48,7 +48,7 @@ test('an item added inside a bill can be sold by its amount', async ({
   await phone.tap('Add to bill');
   await changeLine(phone, 'Sugar', {total: '100'});
   await saveBill(phone);
-  await phone.sees('Sugar 100 0.606 kg × 165');
+  await phone.sees('Sugar 0.606 kg × 165 100');
 });
 
 test("change put on a customer's account lowers what they owed", async ({
@@ -125,7 +125,7 @@ test('a bill that was only an amount gains a line and keeps its total', async ({
   await fillBill(phone, 'sale', {lines: [ROPE]});
   await phone.tap('Add the other Rs 200');
   await saveBill(phone);
-  await phone.sees('Rope 300', 'Other goods 200', 'Total Rs 500');
+  await phone.sees('Rope 2 × 150', 'Other goods 1 × 200', 'Total Rs 500');
 });
 
 test("a bill's history tells of its edit and its voiding", async ({phone}) => {

@@ -146,7 +146,7 @@ export function BillEditor({
         onChange={lines => changeBill(form, {lines})}
       />
       <BillTotals key={`totals-${id}`} form={form} bill={bill} />
-      <PaymentFields large form={form} bill={bill} wallets={wallets} />
+      <PaymentFields form={form} bill={bill} wallets={wallets} />
       <LineField
         hideLabel
         control={form.control}

@@ -33,7 +33,7 @@ export function QuickItemForm({name, items, onSaved}: Props): ReactNode {
           items.every(
             item => item.id === id || item.nameKey !== searchKey(typed.name),
           ),
-        {path: ['name'], error: problem('bills.itemExists')},
+        {path: ['name'], error: problem('items.sameName')},
       ),
     ),
     defaultValues: {name, unit: '', salePrice: ''},

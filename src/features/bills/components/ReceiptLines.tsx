@@ -19,14 +19,14 @@ export function ReceiptLines({bill}: {bill: DetailedEntry}): ReactNode {
       {lines.length > 0 && (
         <ReceiptPart>
           {lines.map((line, at) => (
-            <View key={line.id}>
-              <ValueRow
-                label={line.description}
-                value={format.amount(line.lineTotal)}
-              />
-              <Text size="caption" tone="muted">
-                {lineSum(bill, at, format)}
-              </Text>
+            <View key={line.id} accessible className="flex-row gap-3">
+              <View className="flex-1">
+                <Text>{line.description}</Text>
+                <Text size="caption" tone="muted">
+                  {lineSum(bill, at, format)}
+                </Text>
+              </View>
+              <Text size="strong">{format.amount(line.lineTotal)}</Text>
             </View>
           ))}
         </ReceiptPart>
