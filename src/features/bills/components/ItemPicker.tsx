@@ -62,7 +62,7 @@ export function ItemPicker({
       title={t(adding ? 'bills.newItem' : 'bills.addToBill')}
       onClose={onClose}>
       {adding ? (
-        <QuickItemForm name={name} items={items} onSaved={onItem} />
+        <QuickItemForm name={name} onSaved={onItem} />
       ) : (
         <SearchSheetBody>
           <SearchBox

@@ -2,8 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 
-import {problem} from '@domain/fields';
-import {searchKey} from '@domain/text';
+import {confirmNameIsNew} from '@/components/items/confirmNameIsNew';
 import {ItemFields} from '@/components/items/ItemFields';
 import {itemFormSchema, type ItemBasics} from '@/components/items/itemForm';
 import {Button} from '@/components/ui/Button';
@@ -17,30 +16,23 @@ import {useWords} from '@/hooks/useWords';
 interface Props {
   /** What was searched for. */
   name: string;
-  items: StockedItem[];
   onSaved(item: StockedItem): void;
 }
 
 /** A new item from only a name, a unit and a price. */
-export function QuickItemForm({name, items, onSaved}: Props): ReactNode {
+export function QuickItemForm({name, onSaved}: Props): ReactNode {
   const t = useWords();
   const books = useBooks();
   const [id] = useState(books.newId);
   const form = useForm({
-    resolver: zodResolver(
-      itemFormSchema.refine(
-        typed =>
-          items.every(
-            item => item.id === id || item.nameKey !== searchKey(typed.name),
-          ),
-        {path: ['name'], error: problem('items.sameName')},
-      ),
-    ),
+    resolver: zodResolver(itemFormSchema),
     defaultValues: {name, unit: '', salePrice: ''},
   });
 
   const saving = useTask(async (fields: ItemBasics) => {
-    await save(books, 'items', newItem(books, {...fields, id}));
+    const item = newItem(books, {...fields, id});
+    if (!(await confirmNameIsNew(books, item, t))) return;
+    await save(books, 'items', item);
     onSaved(await readItem(books, id));
   });
 
