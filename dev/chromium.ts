@@ -2,7 +2,13 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import type {LaunchOptions} from '@playwright/test';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell is the same engine without the browser's own windows, which halve the speed. */
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** How to start the machine's own Chromium: the one at `CHROMIUM`, or else on the PATH. */
 export function chromiumOptions(): LaunchOptions {

@@ -10,4 +10,5 @@ export const home: Messages['home'] = {
   recent: 'সাম্প্রতিক',
   emptyTitle: 'আপনার খাতা তৈরি',
   emptyBody: 'বিক্রি আর লেনদেন লিখলেই এখানে দেখা যাবে।',
+  walletHolds: '{{name}} {{amount}}',
 };

@@ -8,4 +8,5 @@ export const home = {
   recent: 'Recent',
   emptyTitle: 'Your book is ready',
   emptyBody: 'Sales and payments will show here as you write them.',
+  walletHolds: '{{name}} {{amount}}',
 };

@@ -10,4 +10,5 @@ export const home: Messages['home'] = {
   recent: 'हाल की एंट्री',
   emptyTitle: 'आपका खाता तैयार है',
   emptyBody: 'बिक्री और लेन-देन लिखते ही यहाँ दिखेंगे।',
+  walletHolds: '{{name}} {{amount}}',
 };

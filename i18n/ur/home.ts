@@ -10,4 +10,5 @@ export const home: Messages['home'] = {
   recent: 'تازہ اندراج',
   emptyTitle: 'آپ کا کھاتہ تیار ہے',
   emptyBody: 'سیل اور لین دین لکھتے ہی یہاں نظر آئیں گے۔',
+  walletHolds: '{{name}} {{amount}}',
 };

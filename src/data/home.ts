@@ -4,12 +4,14 @@ import {moneyInAndOut, type MoneyInAndOut} from '@domain/wallets';
 import type {Books} from './books';
 import {latestFirst, withNames} from './entries';
 import {listParties} from './parties';
+import {listWallets, type WalletWithBalance} from './wallets';
 
 const RECENT_ENTRIES = 8;
 
 /** Money in and out are today's. */
 export interface HomeFigures extends Outstanding, MoneyInAndOut {
   customersPastDue: number;
+  wallets: WalletWithBalance[];
   recent: NamedEntry[];
 }
 
@@ -24,6 +26,7 @@ export async function readHome(books: Books): Promise<HomeFigures> {
     ...outstanding(parties),
     ...moneyInAndOut(moves),
     customersPastDue: parties.filter(party => party.pastDue > 0).length,
+    wallets: await listWallets(books),
     recent: await withNames(latestFirst(books.db).limit(RECENT_ENTRIES)),
   };
 }

@@ -14,6 +14,7 @@ import {useRead} from '@/hooks/useRead';
 import {useWords} from '@/hooks/useWords';
 import {HomeActions} from '../components/HomeActions';
 import {HomeTotals} from '../components/HomeTotals';
+import {HomeWallets} from '../components/HomeWallets';
 
 export function HomeScreen(): ReactNode {
   const t = useWords();
@@ -29,6 +30,9 @@ export function HomeScreen(): ReactNode {
           <>
             {can('viewReports') && <HomeTotals figures={figures} />}
             <HomeActions />
+            {can('seeWalletBalances') && (
+              <HomeWallets wallets={figures.wallets} />
+            )}
             <SectionTitle title={t('home.recent')} />
             <RowGroup>
               {figures.recent.map(entry => (
