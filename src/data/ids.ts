@@ -4,5 +4,7 @@ import {v7} from 'uuid';
 export function idMaker(
   randomBytes: (count: number) => Uint8Array,
 ): () => string {
-  return () => v7({random: randomBytes(16)});
+  // The count keeps ids that are made in one millisecond in order.
+  let seq = 0;
+  return () => v7({random: randomBytes(16), seq: seq++});
 }

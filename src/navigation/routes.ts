@@ -53,7 +53,9 @@ export type RouteParams = {
   ItemForm: {itemId: string} | undefined;
   StockCount: {itemId: string} | {entryId: string};
 
-  CashEntry: {kind: 'payment_in' | 'payment_out'} | {entryId: string};
+  CashEntry:
+    | {kind: 'payment_in' | 'payment_out'; day?: Day; walletId?: string}
+    | {entryId: string};
   Transfer: {entryId: string} | undefined;
   CountCash: undefined;
   WalletForm: {walletId: string} | undefined;

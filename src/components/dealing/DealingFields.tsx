@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {useWatch, type UseFormReturn} from 'react-hook-form';
-import {View} from 'react-native';
 
 import {dealingFields, owedAgainst} from '@domain/dealings';
 import {partyEffect} from '@domain/entries';
@@ -9,10 +8,10 @@ import {plainAmount, type Paisa} from '@domain/money';
 import type {Entry, Party, Wallet} from '@domain/records';
 import {useCan, useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
-import {DayField} from '../form/DayField';
 import {AmountField, ChoiceField, LineField} from '../form/fields';
 import {BalanceAfter} from '../ledger/BalanceAfter';
 import {BeforeOpeningNotice} from '../ledger/BeforeOpeningNotice';
+import {DayAndNoteFields} from '../ledger/DayAndNoteFields';
 import type {Choice} from '../ui/Chips';
 import {TextButton} from '../ui/TextButton';
 import type {DatedDealing, TypedDealing} from './dealingForm';
@@ -111,23 +110,7 @@ export function DealingFields({
           autoCapitalize="characters"
         />
       )}
-      <View className="flex-row gap-3">
-        <DayField
-          hideLabel
-          control={control}
-          name="date"
-          label={t('common.date')}
-        />
-        <View className="flex-1">
-          <LineField
-            hideLabel
-            control={control}
-            name="note"
-            label={t('dealings.privateNote')}
-            placeholder={t('dealings.privateNote')}
-          />
-        </View>
-      </View>
+      <DayAndNoteFields control={control} />
       <BeforeOpeningNotice party={party} date={date} />
       <BalanceAfter name={party.name} balance={balance + effect} />
     </>

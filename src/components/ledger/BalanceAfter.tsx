@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 
 import type {Paisa} from '@domain/money';
 import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {ValueRow} from '../ui/ValueRow';
 import {balanceTone} from './balanceTone';
+import {Outcome} from './Outcome';
 
 /** The balance that saving a form would leave: "Bilal will owe you Rs 1,350". */
 export function BalanceAfter({
@@ -21,12 +21,12 @@ export function BalanceAfter({
     name,
   });
   return (
-    <View className="rounded-xl border border-border bg-ground px-4 py-3">
+    <Outcome>
       <ValueRow
         label={balance === 0 ? t('ledger.willBeSettled') : owing}
         value={format.money(Math.abs(balance))}
         tone={balance < 0 ? 'error' : balanceTone(balance)}
       />
-    </View>
+    </Outcome>
   );
 }

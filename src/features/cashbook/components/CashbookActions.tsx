@@ -6,11 +6,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import type {Day} from '@domain/days';
 import {Button} from '@/components/ui/Button';
 import {TextButton} from '@/components/ui/TextButton';
 import {useWords} from '@/hooks/useWords';
 
-export function CashInAndOut(): ReactNode {
+/** They start on the day and the wallet that are showing. */
+export function CashInAndOut(shown: {day: Day; walletId?: string}): ReactNode {
   const t = useWords();
   const {navigate} = useNavigation();
   return (
@@ -20,13 +22,13 @@ export function CashInAndOut(): ReactNode {
         look="secondary"
         icon={Plus}
         label={t('ledger.cashIn')}
-        onPress={() => navigate('CashEntry', {kind: 'payment_in'})}
+        onPress={() => navigate('CashEntry', {kind: 'payment_in', ...shown})}
       />
       <Button
         grow
         icon={Minus}
         label={t('ledger.cashOut')}
-        onPress={() => navigate('CashEntry', {kind: 'payment_out'})}
+        onPress={() => navigate('CashEntry', {kind: 'payment_out', ...shown})}
       />
     </View>
   );

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
+import type {Day} from '@domain/days';
 import {amountField} from '@domain/fields';
 import {DayField} from '@/components/form/DayField';
 import {AmountField, LineField} from '@/components/form/fields';
@@ -35,7 +36,13 @@ export function CashEntrySheet({
     <WalletsLoadedSheet editedId={isNew ? undefined : params.entryId}>
       {props => {
         const kind = isNew ? params.kind : props.editing?.kind;
-        return <CashEntryForm {...props} isIn={kind === 'payment_in'} />;
+        return (
+          <CashEntryForm
+            {...props}
+            isIn={kind === 'payment_in'}
+            start={isNew ? params : {}}
+          />
+        );
       }}
     </WalletsLoadedSheet>
   );
@@ -46,15 +53,22 @@ function CashEntryForm({
   editing,
   wallets,
   isIn,
+  start,
   onClose,
-}: CashFormProps & {isIn: boolean}): ReactNode {
+}: CashFormProps & {
+  isIn: boolean;
+  start: {day?: Day; walletId?: string};
+}): ReactNode {
   const t = useWords();
   const {books, today, format} = useOpenShop();
   const [partyId, setPartyId] = useState(editing?.partyId ?? null);
   const [pickingParty, setPickingParty] = useState(false);
   const {control, handleSubmit, formState, clearErrors} = useForm({
     resolver: zodResolver(cashFormSchema(today, partyId !== null)),
-    defaultValues: typedCash(wallets, today, editing),
+    defaultValues: {
+      ...typedCash(wallets, start.day ?? today, editing),
+      ...(start.walletId && {walletId: start.walletId}),
+    },
   });
   const [typedAmount, walletId, date] = useWatch({
     control,

@@ -94,7 +94,7 @@ export function CashbookScreen({
       title={t('tabs.cashbook')}
       subtitle={only && cashbook?.wallet?.name}
       actions={action}
-      footer={can('collect') && <CashInAndOut />}>
+      footer={can('collect') && <CashInAndOut day={day} walletId={walletId} />}>
       <List
         key={filter}
         reading={reading}

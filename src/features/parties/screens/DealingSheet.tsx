@@ -17,13 +17,14 @@ import {
 } from '@/components/dealing/dealingForm';
 import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
+import {useEntryId} from '@/components/ledger/useEntryId';
 import {Button} from '@/components/ui/Button';
 import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
 import {TextButton} from '@/components/ui/TextButton';
 import {newEntry} from '@/data/blanks';
 import {readDealingContext, type DealingContext} from '@/data/dealings';
 import {save} from '@/data/save';
-import {useBooks, useOpenShop} from '@/hooks/useBooks';
+import {useOpenShop} from '@/hooks/useBooks';
 import {useRead} from '@/hooks/useRead';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
@@ -35,11 +36,8 @@ export function DealingSheet({
   route: {params},
   navigation,
 }: ScreenProps<'Dealing'>): ReactNode {
-  const {newId} = useBooks();
   const fresh = 'partyId' in params ? params : undefined;
-  const [entryId] = useState(() =>
-    'entryId' in params ? params.entryId : newId(),
-  );
+  const entryId = useEntryId('entryId' in params ? params.entryId : undefined);
   const [partyId, setPartyId] = useState(fresh?.partyId);
   const reading = useRead(
     ['dealing', entryId, partyId],

@@ -44,9 +44,8 @@ export function PaperEntry({
         </Text>
       )}
       {rowItems(row, wording).map((item, at) => (
-        <View
-          key={at}
-          className="me-8 flex-row gap-3 border-s-2 border-border ps-2">
+        <View key={at} className="me-8 flex-row gap-2">
+          <View className="w-0.5 bg-border" />
           <Text size="caption" tone="label" className="flex-1">
             {format.parts(item.name, item.sum)}
           </Text>
