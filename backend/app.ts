@@ -10,6 +10,12 @@ import {answerError, HttpError} from './errors';
 import type {Parts} from './parts';
 import {accountRoutes} from './routes/account';
 import {authRoutes} from './routes/auth';
+import {desktopRoutes} from './routes/desktop';
+import {fileRoutes} from './routes/files';
+import {memberRoutes} from './routes/members';
+import {pageRoutes} from './routes/page';
+import {reportRoutes} from './routes/reports';
+import {syncRoutes} from './routes/sync';
 
 /** The whole API, on whatever parts it is handed. */
 export async function buildApp(
@@ -38,5 +44,11 @@ export async function buildApp(
   });
   authRoutes(app, parts);
   accountRoutes(app, parts);
+  syncRoutes(app, parts);
+  fileRoutes(app, parts);
+  memberRoutes(app, parts);
+  desktopRoutes(app, parts);
+  reportRoutes(app, parts);
+  pageRoutes(app, parts);
   return app;
 }

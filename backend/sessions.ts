@@ -48,3 +48,21 @@ export async function callerOf(
   if (!session) throw new HttpError(401, 'unauthorized', 'Sign in first');
   return {...session, member: await memberOfUser(db, session.userId)};
 }
+
+/** The member behind a request from a phone. */
+export async function memberOf(
+  parts: Parts,
+  request: FastifyRequest,
+): Promise<Member> {
+  const {member} = await callerOf(parts, request);
+  if (!member) throw new HttpError(403, 'forbidden', 'This number has no shop');
+  return member;
+}
+
+/** The member behind a request that only reads. */
+export function readerOf(
+  parts: Parts,
+  request: FastifyRequest,
+): Promise<Member> {
+  return memberOf(parts, request);
+}

@@ -2,9 +2,9 @@ import type {Generated, Kysely} from 'kysely';
 
 import type {Instant} from '@domain/days';
 import type {Member} from '@domain/members';
-import type {Table} from '@domain/records';
+import type {RecordTables} from './sync/tables';
 
-export interface ServerTables {
+export interface ServerTables extends RecordTables {
   /** One row a number, kept between codes so that the counts outlive them. */
   signInCodes: {
     phone: string;
@@ -25,28 +25,11 @@ export interface ServerTables {
     billLetter: string | null;
     createdAt: Instant;
   };
-  /** Writers take turns by updating this row. */
-  shops: {
-    id: string;
-    revision: number;
-    lettersGiven: Generated<number>;
-    createdAt: Instant;
-  };
   members: Pick<Member, 'id' | 'shopId' | 'name' | 'role' | 'status'> & {
     userId: string;
     /** JSON. */
     perms: string;
     createdAt: Instant;
-  };
-  /** Every version of every record, numbered by the shop's revision. `body` is encrypted JSON. */
-  changes: {
-    shopId: string;
-    revision: number;
-    opId: string;
-    tableName: Table;
-    recordId: string;
-    superseded: 0 | 1;
-    body: Buffer;
   };
 }
 

@@ -12,6 +12,8 @@ export type ErrorCode =
   | 'wrong_code'
   | 'code_expired'
   | 'locked'
+  | 'removed'
+  | 'link_expired'
   | 'already_in_shop';
 
 export interface ErrorBody {

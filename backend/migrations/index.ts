@@ -2,6 +2,8 @@ import {Migrator, sql, type Migration} from 'kysely';
 
 import type {Store} from '../tables';
 import {accounts} from './001-accounts';
+import {sync} from './002-sync';
+import {sessions} from './003-sessions';
 
 function running(statements: string[]): Migration {
   return {
@@ -14,6 +16,8 @@ function running(statements: string[]): Migration {
 /** A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': running(accounts),
+  '002-sync': running(sync),
+  '003-sessions': running(sessions),
 };
 
 /** Safe to run from several copies of the server at once: Kysely takes a lock. */

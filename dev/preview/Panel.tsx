@@ -3,8 +3,11 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {formatPhone} from '@domain/phone';
 import {LOGINS} from '../logins';
 import type {Text} from '../server/devServer';
+import {DesktopPanel} from './DesktopPanel';
 import {useHappenings} from './happenings';
+import {PrinterPanel} from './PrinterPanel';
 import {serverUrl} from './serverUrl';
+import {SpeechPanel} from './SpeechPanel';
 import {SWITCHES, useSwitches} from './switches';
 
 function useTexts(): Text[] {
@@ -53,6 +56,9 @@ export function Panel(): ReactNode {
           {label}
         </label>
       ))}
+      <DesktopPanel />
+      <SpeechPanel />
+      <PrinterPanel />
       {happenings.length > 0 && <h2>Handed to other apps</h2>}
       {happenings.slice(-5).map(({what, text, file}, at) => (
         <p key={at}>

@@ -3,8 +3,13 @@ import {persist} from 'zustand/middleware';
 
 /** What each switch beside the preview says, and so what can be true of the pretend phone. All start off. */
 export const SWITCHES = {
+  airplane: 'Airplane mode',
   contactsRefused: 'Contacts permission refused',
   cameraRefused: 'Camera permission refused',
+  microphoneRefused: 'Microphone permission refused',
+  speechLanguageMissing: 'Speech language not installed',
+  bluetoothRefused: 'Bluetooth permission refused',
+  bluetoothOff: 'Bluetooth switched off',
   noWhatsApp: 'WhatsApp not installed',
   pdfFails: 'Making a PDF fails',
   diskFull: 'Storage full',

@@ -7,6 +7,7 @@ import type {Parts} from '@backend/parts';
 import {createVault} from '@backend/vault';
 import {requestCode, verifyCode} from '@/api/account';
 import {createApi} from '@/api/client';
+import {printerRoutes} from '../printer/routes';
 import {memoryStore} from './memoryStore';
 import {pdfRoute} from './pdfRoute';
 
@@ -58,6 +59,7 @@ export async function startDevServer({
   });
   app.get('/dev/texts', async () => inbox.slice(0, 3));
   pdfRoute(app);
+  await printerRoutes(app);
   const url = await app.listen({host: '127.0.0.1', port});
 
   function codeFor(phone: string): string {

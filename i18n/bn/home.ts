@@ -11,4 +11,7 @@ export const home: Messages['home'] = {
   emptyTitle: 'আপনার খাতা তৈরি',
   emptyBody: 'বিক্রি আর লেনদেন লিখলেই এখানে দেখা যাবে।',
   walletHolds: '{{name}} {{amount}}',
+  voice: 'বলে লিখুন',
+  scan: 'বিল স্ক্যান',
+  search: 'খুঁজুন',
 };

@@ -14,4 +14,7 @@ export const settings: Messages['settings'] = {
   signOutTitle: 'সাইন আউট করবেন?',
   signOutBody:
     'আপনার হিসাব এই ফোনে বন্ধ থাকবে। আবার খুলতে {{phone}} দিয়ে সাইন ইন করুন। তার জন্য নেটওয়ার্ক লাগবে।',
+  staff: 'কর্মচারী',
+  linkDesktop: 'কম্পিউটারে যুক্ত করুন',
+  printer: 'প্রিন্টার',
 };

@@ -6,4 +6,5 @@ export const tabs: Messages['tabs'] = {
   items: 'পণ্য',
   cashbook: 'ক্যাশবই',
   more: 'আরও',
+  reports: 'রিপোর্ট',
 };

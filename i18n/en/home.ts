@@ -9,4 +9,7 @@ export const home = {
   emptyTitle: 'Your book is ready',
   emptyBody: 'Sales and payments will show here as you write them.',
   walletHolds: '{{name}} {{amount}}',
+  voice: 'Voice entry',
+  scan: 'Scan bill',
+  search: 'Search',
 };

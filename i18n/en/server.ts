@@ -13,4 +13,6 @@ export const server = {
   code_expired: 'That code no longer works. Ask for a new one.',
   locked: 'Too many wrong codes. Try again in 10 minutes.',
   already_in_shop: 'This number already belongs to a shop',
+  removed: "You no longer work in this shop's book",
+  link_expired: 'Code expired',
 };

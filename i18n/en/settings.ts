@@ -12,4 +12,7 @@ export const settings = {
   signOutTitle: 'Sign out?',
   signOutBody:
     'Your books stay locked on this phone. Sign in with {{phone}} to open them again. That needs a signal.',
+  staff: 'Staff',
+  linkDesktop: 'Link desktop',
+  printer: 'Printer',
 };

@@ -4,4 +4,5 @@ export const tabs = {
   items: 'Items',
   cashbook: 'Cashbook',
   more: 'More',
+  reports: 'Reports',
 };

@@ -11,4 +11,7 @@ export const home: Messages['home'] = {
   emptyTitle: 'आपका खाता तैयार है',
   emptyBody: 'बिक्री और लेन-देन लिखते ही यहाँ दिखेंगे।',
   walletHolds: '{{name}} {{amount}}',
+  voice: 'बोलकर लिखें',
+  scan: 'बिल स्कैन',
+  search: 'खोजें',
 };

@@ -14,4 +14,7 @@ export const settings: Messages['settings'] = {
   signOutTitle: 'साइन आउट करें?',
   signOutBody:
     'आपका हिसाब इस फ़ोन में बंद रहेगा। फिर खोलने के लिए {{phone}} से साइन इन करें। इसके लिए सिग्नल चाहिए।',
+  staff: 'स्टाफ़',
+  linkDesktop: 'कंप्यूटर से जोड़ें',
+  printer: 'प्रिंटर',
 };

@@ -6,4 +6,5 @@ export const tabs: Messages['tabs'] = {
   items: 'सामान',
   cashbook: 'रोकड़',
   more: 'और',
+  reports: 'रिपोर्ट',
 };

@@ -11,4 +11,7 @@ export const home: Messages['home'] = {
   emptyTitle: 'آپ کا کھاتہ تیار ہے',
   emptyBody: 'سیل اور لین دین لکھتے ہی یہاں نظر آئیں گے۔',
   walletHolds: '{{name}} {{amount}}',
+  voice: 'بول کر لکھیں',
+  scan: 'بل کی تصویر',
+  search: 'تلاش',
 };

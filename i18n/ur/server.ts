@@ -15,4 +15,6 @@ export const server: Messages['server'] = {
   code_expired: 'یہ کوڈ اب نہیں چلے گا۔ نیا منگوائیں۔',
   locked: 'کئی بار غلط کوڈ لکھا گیا۔ 10 منٹ بعد کوشش کریں۔',
   already_in_shop: 'یہ نمبر پہلے سے ایک دکان میں ہے',
+  removed: 'اب آپ اس دکان کے کھاتے میں شامل نہیں',
+  link_expired: 'کوڈ کا وقت ختم ہو گیا',
 };

@@ -14,4 +14,7 @@ export const settings: Messages['settings'] = {
   signOutTitle: 'سائن آؤٹ کریں؟',
   signOutBody:
     'آپ کا حساب اس فون میں بند رہے گا۔ دوبارہ کھولنے کے لیے {{phone}} سے سائن اِن کریں۔ اس کے لیے سگنل چاہیے۔',
+  staff: 'عملہ',
+  linkDesktop: 'کمپیوٹر سے جوڑیں',
+  printer: 'پرنٹر',
 };

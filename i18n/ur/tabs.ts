@@ -6,4 +6,5 @@ export const tabs: Messages['tabs'] = {
   items: 'مال',
   cashbook: 'روکڑ',
   more: 'مزید',
+  reports: 'رپورٹ',
 };

@@ -7,12 +7,16 @@ import {readContacts} from './contacts';
 import {openDatabase} from './database';
 import {DatePicker} from './DatePicker';
 import {token} from './keychain';
+import {network} from './network';
 import {pdfMaker} from './pdfMaker';
 import {photoFiles} from './photoFiles';
+import {printers} from './printers';
+import {qrScanner} from './qrScanner';
 import {randomBytes} from './randomBytes';
 import {region} from './region';
 import {checkedServerUrl} from './serverUrl';
 import {sharing} from './sharing';
+import {speech} from './speech';
 
 export const services: Services = {
   serverUrl: checkedServerUrl(Config.SERVER_URL, {debug: __DEV__}),
@@ -28,5 +32,9 @@ export const services: Services = {
   photoFiles,
   pdfMaker,
   sharing,
+  network,
+  qrScanner,
+  speech,
+  printers,
   DatePicker,
 };

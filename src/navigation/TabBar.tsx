@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Menu from 'lucide-react-native/icons/menu';
 import Package from 'lucide-react-native/icons/package';
@@ -18,6 +19,7 @@ const TABS: Record<keyof TabParams, {label: MessageKey; icon: Glyph}> = {
   Parties: {label: 'tabs.parties', icon: Users},
   Items: {label: 'tabs.items', icon: Package},
   Cashbook: {label: 'tabs.cashbook', icon: Wallet},
+  Reports: {label: 'tabs.reports', icon: ChartColumn},
   More: {label: 'tabs.more', icon: Menu},
 };
 

@@ -6,7 +6,7 @@ import type {
 import type {ComponentType} from 'react';
 
 import type {BillKind} from '@domain/bills';
-import type {Day} from '@domain/days';
+import type {Day, Period} from '@domain/days';
 import type {GaveOrGot} from '@domain/dealings';
 import type {Paisa} from '@domain/money';
 import type {Entry, PartyType} from '@domain/records';
@@ -20,6 +20,7 @@ export type TabParams = {
   Items: undefined;
   /** Today, with all movements, unless told. */
   Cashbook: {day?: Day; only?: 'in' | 'out'; walletId?: string} | undefined;
+  Reports: undefined;
   More: undefined;
 };
 
@@ -63,6 +64,27 @@ export type RouteParams = {
   Statement: {partyId: string};
   StatementRound: undefined;
 
+  CashFlowReport: Period;
+  AgeingReport: Period;
+  StockReport: Period;
+  BalancesReport: Period;
+
+  Voice: undefined;
+  Scan: undefined;
+  Photo: {attachmentId: string};
+  Search: undefined;
+  Documents: undefined;
+
+  Backup: undefined;
+  Conflict: {entryId: string};
+  Staff: undefined;
+  MemberForm: {memberId: string} | undefined;
+  Phones: undefined;
+  LinkDesktop: undefined;
+  /** For the member who is signed in, unless the owner names another. */
+  LinkScanner: {memberId: string} | undefined;
+  /** With an entry, it is printed once a printer is chosen. */
+  Printer: {entryId: string} | undefined;
   ShopDetails: undefined;
   About: undefined;
 };

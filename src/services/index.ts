@@ -4,7 +4,11 @@ import type {ReadContacts} from './contacts';
 import type {OpenDatabase} from './database';
 import type {DatePickerProps} from './datePicker';
 import type {PdfMaker, Sharing} from './documents';
+import type {Network} from './network';
 import type {Camera, PhotoFiles} from './photos';
+import type {Printers} from './printers';
+import type {QrScanner} from './qrScanner';
+import type {Speech} from './speech';
 
 /** A value in the keychain. `read` gives null when there is none, and throws when it can't tell. */
 export interface Secret {
@@ -40,5 +44,9 @@ export interface Services {
   photoFiles: PhotoFiles;
   pdfMaker: PdfMaker;
   sharing: Sharing;
+  network: Network;
+  qrScanner: QrScanner;
+  speech: Speech;
+  printers: Printers;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -8,6 +8,7 @@ import {isBill} from '@domain/entries';
 import {canChangeEntry} from '@domain/permissions';
 import type {Entry, NamedEntry} from '@domain/records';
 import {EntryRow} from '@/components/ledger/EntryRow';
+import {PrintTile} from '@/components/printing/PrintTile';
 import {InvoiceTiles} from '@/components/sharing/InvoiceTiles';
 import {ActionTile} from '@/components/ui/ActionTile';
 import {RowGroup} from '@/components/ui/Card';
@@ -53,6 +54,7 @@ export function EntryActions({entry}: {entry: NamedEntry}): ReactNode {
 
   return (
     <View className="flex-row gap-2">
+      <PrintTile entry={entry} />
       {isBill(entry.kind) && <InvoiceTiles entry={entry} />}
       {entry.status === 'active' && canChangeEntry(member, entry) && (
         <>

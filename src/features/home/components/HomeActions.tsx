@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
 import Zap from 'lucide-react-native/icons/zap';
 import type {ReactNode} from 'react';
@@ -36,6 +38,20 @@ export function HomeActions(): ReactNode {
             icon={Truck}
             label={t('ledger.purchase')}
             onPress={() => navigate('BillEditor', {kind: 'purchase'})}
+          />
+        )}
+        {can('collect') && (
+          <ActionTile
+            icon={Mic}
+            label={t('home.voice')}
+            onPress={() => navigate('Voice')}
+          />
+        )}
+        {(can('sell') || can('collect') || can('manageStock')) && (
+          <ActionTile
+            icon={ScanLine}
+            label={t('home.scan')}
+            onPress={() => navigate('Scan')}
           />
         )}
       </View>

@@ -1,10 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Search from 'lucide-react-native/icons/search';
 import type {ReactNode} from 'react';
 
 import {EntryRow} from '@/components/ledger/EntryRow';
+import {JoinedNotice} from '@/components/staff/JoinedNotice';
+import {BackupBadge} from '@/components/sync/BackupBadge';
 import {Blank} from '@/components/ui/Blank';
 import {RowGroup} from '@/components/ui/Card';
+import {IconButton} from '@/components/ui/IconButton';
 import {Loaded} from '@/components/ui/Loaded';
 import {Screen} from '@/components/ui/Screen';
 import {SectionTitle} from '@/components/ui/SectionTitle';
@@ -24,7 +28,18 @@ export function HomeScreen(): ReactNode {
   const home = useRead(['home'], readHome);
 
   return (
-    <Screen root title={shop.name} overline={format.weekday(today)}>
+    <Screen
+      root
+      title={shop.name}
+      overline={format.weekday(today)}
+      actions={
+        <IconButton
+          icon={Search}
+          label={t('home.search')}
+          onPress={() => navigate('Search')}
+        />
+      }>
+      <JoinedNotice />
       <Loaded reading={home}>
         {figures => (
           <>
@@ -33,7 +48,9 @@ export function HomeScreen(): ReactNode {
             {can('seeWalletBalances') && (
               <HomeWallets wallets={figures.wallets} />
             )}
-            <SectionTitle title={t('home.recent')} />
+            <SectionTitle title={t('home.recent')}>
+              <BackupBadge />
+            </SectionTitle>
             <RowGroup>
               {figures.recent.map(entry => (
                 <EntryRow

@@ -2,11 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Monitor from 'lucide-react-native/icons/monitor';
+import Printer from 'lucide-react-native/icons/printer';
 import Store from 'lucide-react-native/icons/store';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import {useState, type ReactNode} from 'react';
 
 import {LANGUAGE_NAMES} from '@domain/languages';
 import {ShopLogo} from '@/components/photos/ShopLogo';
+import {LeaveShopRow} from '@/components/staff/LeaveShopRow';
 import {RowGroup} from '@/components/ui/Card';
 import {FigureRow} from '@/components/ui/FigureRow';
 import {LanguageSheet} from '@/components/ui/LanguageSheet';
@@ -54,6 +58,25 @@ export function MoreScreen(): ReactNode {
             onPress={() => navigate('ShopDetails')}
           />
         )}
+        {can('manageStaff') && (
+          <MenuRow
+            icon={UsersRound}
+            label={t('settings.staff')}
+            onPress={() => navigate('Staff')}
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        <MenuRow
+          icon={Monitor}
+          label={t('settings.linkDesktop')}
+          onPress={() => navigate('LinkDesktop')}
+        />
+        <MenuRow
+          icon={Printer}
+          label={t('settings.printer')}
+          onPress={() => navigate('Printer')}
+        />
       </RowGroup>
       <RowGroup>
         <MenuRow
@@ -69,6 +92,7 @@ export function MoreScreen(): ReactNode {
         />
       </RowGroup>
       <RowGroup>
+        {member.role === 'staff' && <LeaveShopRow />}
         <MenuRow
           danger
           icon={LogOut}

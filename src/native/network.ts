@@ -1,0 +1,3 @@
+import type {Network} from '@/services/network';
+
+export const network: Network = {};

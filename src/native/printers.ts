@@ -1,0 +1,3 @@
+import type {Printers} from '@/services/printers';
+
+export const printers: Printers = {};

@@ -1,0 +1,3 @@
+import type {QrScanner} from '@/services/qrScanner';
+
+export const qrScanner: QrScanner = {};

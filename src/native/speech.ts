@@ -1,0 +1,3 @@
+import type {Speech} from '@/services/speech';
+
+export const speech: Speech = {};
