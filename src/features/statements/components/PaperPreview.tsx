@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, type ReactNode} from 'react';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import type {AccountRow} from '@domain/accountRows';
@@ -50,11 +50,15 @@ function draw(part: Part, paper: PaperProps): ReactNode {
 }
 
 /** The statement as one long sheet in its reader's language. Only the parts in view are drawn. */
-export function PaperPreview(paper: PaperProps): ReactNode {
+export function PaperPreview({
+  header,
+  ...paper
+}: PaperProps & {header: ReactElement}): ReactNode {
   const parts = useMemo(() => partsOf(paper.statement), [paper.statement]);
   return (
     <FlashList
       data={parts}
+      ListHeaderComponent={header}
       getItemType={part => part.type}
       keyExtractor={part =>
         'row' in part ? `${part.type} ${part.row.entryId}` : part.type

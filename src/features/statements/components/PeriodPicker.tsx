@@ -23,7 +23,6 @@ export function PeriodPicker({choice, period, onChange}: Props): ReactNode {
   return (
     <View className="gap-1 px-5 pb-2">
       <Chips
-        scroll
         label={t('statements.period')}
         choices={CHIPS.map(value => ({value, label: t(`statements.${value}`)}))}
         value={chip}

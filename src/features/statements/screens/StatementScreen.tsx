@@ -62,6 +62,9 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
       await amend(books, 'parties', party.id, {language: chosen});
   });
 
+  const picker = (
+    <PeriodPicker choice={choice} period={period} onChange={setChoice} />
+  );
   return (
     <Screen
       fixed
@@ -82,13 +85,10 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
           />
         )
       }>
-      <PeriodPicker choice={choice} period={period} onChange={setChoice} />
-      {statement && (
-        <PaperPreview
-          key={period.from + period.to}
-          statement={statement}
-          wording={wording}
-        />
+      {statement ? (
+        <PaperPreview header={picker} statement={statement} wording={wording} />
+      ) : (
+        picker
       )}
       {choosingLanguage && (
         <LanguageSheet
