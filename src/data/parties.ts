@@ -37,13 +37,11 @@ async function readPostingsNotYetDue(
   db: Db,
   today: Day,
 ): Promise<Map<string, Posting[]>> {
-  const firstDay = sql`date(${today}, -creditDays || ' days')`;
   const {rows} = await sql<Posting & {partyId: string}>`
     select entries.partyId, entries.id as entryId, date, partyEffect as amount
-    from parties
-    cross join partyTotals on partyTotals.partyId = parties.id and lastEntryDate >= ${firstDay}
-    cross join entries on entries.partyId = parties.id and date >= ${firstDay}
-    where partyEffect != 0
+    from entries cross join parties on parties.id = entries.partyId
+    where date >= date(${today}, -(select max(creditDays) from parties) || ' days')
+      and date >= date(${today}, -creditDays || ' days')
     order by date
   `.execute(db);
   return groupBy(rows, row => row.partyId);
