@@ -7,11 +7,12 @@ export interface Bundle {
   code: string;
   /** Every file in it, from the project's root: "/src/native/index.ts". */
   sources: string[];
-  /** The size of the bytecode, which is what ships. */
+  /** The size of the JavaScript. */
   bytes: number;
+  bytecodeBytes: number;
 }
 
-/** Makes a release bundle with the two commands that Gradle and Xcode run. */
+/** Makes a minified release bundle with the two commands that Gradle and Xcode run. */
 export async function buildBundle(
   platform: Platform,
   folder: string,
@@ -30,7 +31,7 @@ export async function buildBundle(
     '--dev',
     'false',
     '--minify',
-    'false',
+    'true',
   );
   await hermesc(
     '-w',
@@ -45,6 +46,7 @@ export async function buildBundle(
   return {
     code: readFileSync(script, 'utf8'),
     sources: JSON.parse(readFileSync(sourceMap, 'utf8')).sources,
-    bytes: statSync(bytecode).size,
+    bytes: statSync(script).size,
+    bytecodeBytes: statSync(bytecode).size,
   };
 }

@@ -15,7 +15,7 @@ async function checkPlatform(
   await reactNative('codegen', '--platform', platform, '--outputPath', folder);
   const bundle = await buildBundle(platform, folder);
   console.log(
-    `${platform}: ${megabytes(bundle.bytes)} of Hermes bytecode, from ${bundle.sources.length} files`,
+    `${platform}: ${megabytes(bundle.bytes)} of JavaScript, ${megabytes(bundle.bytecodeBytes)} as Hermes bytecode, from ${bundle.sources.length} files`,
   );
 
   const faults = [
