@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
+import {SideScroll} from './SideScroll';
 import {Text} from './Text';
 
 export interface Choice<V> {
@@ -30,7 +31,7 @@ export function Chips<V extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row gap-x-2 ${scroll ? 'px-5' : 'flex-wrap'}`}>
+      className={`flex-row gap-x-2 ${scroll ? '' : 'flex-wrap'}`}>
       {choices.map(choice => (
         <Chip
           key={choice.value}
@@ -41,17 +42,7 @@ export function Chips<V extends string | number>({
       ))}
     </View>
   );
-  if (!scroll) return chips;
-  return (
-    <View className="-mx-5">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled">
-        {chips}
-      </ScrollView>
-    </View>
-  );
+  return scroll ? <SideScroll>{chips}</SideScroll> : chips;
 }
 
 function Chip({

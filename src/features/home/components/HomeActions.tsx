@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
+import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
@@ -55,6 +56,21 @@ export function HomeActions(): ReactNode {
           />
         )}
       </View>
+      {/* With no Cashbook tab, these are reached from here. */}
+      {can('collect') && !can('viewReports') && (
+        <View className="flex-row gap-2">
+          <ActionTile
+            icon={Plus}
+            label={t('ledger.cashIn')}
+            onPress={() => navigate('CashEntry', {kind: 'payment_in'})}
+          />
+          <ActionTile
+            icon={Minus}
+            label={t('ledger.cashOut')}
+            onPress={() => navigate('CashEntry', {kind: 'payment_out'})}
+          />
+        </View>
+      )}
     </>
   );
 }

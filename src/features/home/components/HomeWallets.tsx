@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
 
 import {PillButton} from '@/components/ui/PillButton';
+import {SideScroll} from '@/components/ui/SideScroll';
 import type {WalletWithBalance} from '@/data/wallets';
 import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
@@ -18,22 +18,17 @@ export function HomeWallets({
   const {money} = useFormat();
   const {navigate} = useNavigation();
   return (
-    <View className="-mx-5">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-5">
-        {wallets.map(({id, name, balance}) => (
-          <PillButton
-            key={id}
-            icon={Wallet}
-            label={t('home.walletHolds', {name, amount: money(balance)})}
-            onPress={() =>
-              navigate('Tabs', {screen: 'Cashbook', params: {walletId: id}})
-            }
-          />
-        ))}
-      </ScrollView>
-    </View>
+    <SideScroll>
+      {wallets.map(({id, name, balance}) => (
+        <PillButton
+          key={id}
+          icon={Wallet}
+          label={t('home.walletHolds', {name, amount: money(balance)})}
+          onPress={() =>
+            navigate('Tabs', {screen: 'Cashbook', params: {walletId: id}})
+          }
+        />
+      ))}
+    </SideScroll>
   );
 }

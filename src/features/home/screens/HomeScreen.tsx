@@ -1,24 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Search from 'lucide-react-native/icons/search';
 import type {ReactNode} from 'react';
 
 import {EntryRow} from '@/components/ledger/EntryRow';
 import {JoinedNotice} from '@/components/staff/JoinedNotice';
 import {BackupBadge} from '@/components/sync/BackupBadge';
-import {Blank} from '@/components/ui/Blank';
 import {RowGroup} from '@/components/ui/Card';
 import {IconButton} from '@/components/ui/IconButton';
 import {Loaded} from '@/components/ui/Loaded';
 import {Screen} from '@/components/ui/Screen';
 import {SectionTitle} from '@/components/ui/SectionTitle';
+import {Text} from '@/components/ui/Text';
 import {readHome} from '@/data/home';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useRead} from '@/hooks/useRead';
 import {useWords} from '@/hooks/useWords';
+import {FirstSteps} from '../components/FirstSteps';
 import {HomeActions} from '../components/HomeActions';
 import {HomeTotals} from '../components/HomeTotals';
 import {HomeWallets} from '../components/HomeWallets';
+import {RecentCustomers} from '../components/RecentCustomers';
 
 export function HomeScreen(): ReactNode {
   const t = useWords();
@@ -45,12 +46,17 @@ export function HomeScreen(): ReactNode {
           <>
             {can('viewReports') && <HomeTotals figures={figures} />}
             <HomeActions />
+
             {can('seeWalletBalances') && (
               <HomeWallets wallets={figures.wallets} />
             )}
+            {can('manageShop') && <FirstSteps />}
             <SectionTitle title={t('home.recent')}>
               <BackupBadge />
             </SectionTitle>
+            {can('seePartyBalances') && (
+              <RecentCustomers customers={figures.recentCustomers} />
+            )}
             <RowGroup>
               {figures.recent.map(entry => (
                 <EntryRow
@@ -61,11 +67,9 @@ export function HomeScreen(): ReactNode {
               ))}
             </RowGroup>
             {figures.recent.length === 0 && (
-              <Blank
-                icon={BookOpen}
-                title={t('home.emptyTitle')}
-                message={t('home.emptyBody')}
-              />
+              <Text size="label" tone="muted">
+                {t('home.nothingYet')}
+              </Text>
             )}
           </>
         )}

@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Send from 'lucide-react-native/icons/send';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {RowGroup} from '@/components/ui/Card';
+import {FigureRow} from '@/components/ui/FigureRow';
+import {Icon, type Glyph} from '@/components/ui/Icon';
+import {MenuRow} from '@/components/ui/MenuRow';
+import {SectionTitle} from '@/components/ui/SectionTitle';
+import {TextButton} from '@/components/ui/TextButton';
+import {hideFirstSteps, readFirstSteps} from '@/data/firstSteps';
+import {useBooks} from '@/hooks/useBooks';
+import {useRead} from '@/hooks/useRead';
+import {useTask} from '@/hooks/useTask';
+import {useWords} from '@/hooks/useWords';
+
+/** Leads a new shop to its first customer, sale and statement. */
+export function FirstSteps(): ReactNode {
+  const t = useWords();
+  const books = useBooks();
+  const {navigate} = useNavigation();
+  const reading = useRead(['firstSteps'], readFirstSteps);
+  const hiding = useTask(() => hideFirstSteps(books).then(reading.refetch));
+  if (!reading.data) return null;
+
+  const {customerId, hasSold, hasSharedStatement} = reading.data;
+  const addCustomer = (): void => navigate('PartyForm', {type: 'customer'});
+  return (
+    <>
+      <SectionTitle title={t('home.firstSteps')}>
+        <TextButton label={t('home.hideSteps')} onPress={hiding.run} />
+      </SectionTitle>
+      <RowGroup>
+        <Step
+          name="customer"
+          icon={UserPlus}
+          done={customerId !== null}
+          onPress={addCustomer}
+        />
+        <Step
+          name="sale"
+          icon={ReceiptText}
+          done={hasSold}
+          onPress={() => navigate('BillEditor', {kind: 'sale'})}
+        />
+        <Step
+          name="statement"
+          icon={Send}
+          done={hasSharedStatement}
+          onPress={
+            customerId
+              ? () => navigate('Statement', {partyId: customerId})
+              : addCustomer
+          }
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+interface StepProps {
+  name: 'customer' | 'sale' | 'statement';
+  icon: Glyph;
+  done: boolean;
+  onPress(): void;
+}
+
+function Step({name, icon, done, onPress}: StepProps): ReactNode {
+  const t = useWords();
+  const label = t(`home.${name}Step`);
+  if (!done)
+    return (
+      <MenuRow
+        icon={icon}
+        label={label}
+        detail={t(`home.${name}StepDetail`)}
+        onPress={onPress}
+      />
+    );
+  const tick = (
+    <View className="w-9 items-center">
+      <Icon glyph={CircleCheck} tone="good" size={24} />
+    </View>
+  );
+  return <FigureRow before={tick} title={label} detail={t('common.done')} />;
+}
