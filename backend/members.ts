@@ -18,10 +18,10 @@ export async function userIdOf(
   return user.id;
 }
 
-/** A shop's or a user's members, oldest first, with those who were removed. */
+/** Oldest first, with those who were removed. */
 export async function listMembers(
   db: Store,
-  by: 'shopId' | 'userId',
+  by: 'shopId' | 'userId' | 'members.id',
   id: string,
 ): Promise<Member[]> {
   const rows = await db
@@ -49,4 +49,20 @@ export async function memberOfUser(
 ): Promise<Member | null> {
   const members = await listMembers(db, 'userId', userId);
   return members.find(member => member.status !== 'removed') ?? null;
+}
+
+/** As `memberOfUser`, for a number that is signed in: if it was only invited, it joins. */
+export async function joinedMemberOfUser(
+  db: Store,
+  userId: string,
+): Promise<Member | null> {
+  const member = await memberOfUser(db, userId);
+  if (member?.status !== 'invited') return member;
+  await db
+    .updateTable('members')
+    .set({status: 'active'})
+    .where('id', '=', member.id)
+    .where('status', '=', 'invited')
+    .execute();
+  return memberOfUser(db, userId);
 }

@@ -1,9 +1,12 @@
 import {randomUUID} from 'node:crypto';
+import {differenceInMinutes} from 'date-fns';
 import type {FastifyRequest} from 'fastify';
 
 import type {Member} from '@domain/members';
+import {can} from '@domain/permissions';
+import {DESKTOP_TOKEN_PREFIX, findDesktop} from './desktopSessions';
 import {HttpError} from './errors';
-import {memberOfUser, userIdOf} from './members';
+import {joinedMemberOfUser, listMembers, userIdOf} from './members';
 import type {Parts} from './parts';
 import {hashToken, newToken} from './vault';
 
@@ -15,38 +18,112 @@ export interface Caller {
   member: Member | null;
 }
 
+export interface MemberCaller extends Caller {
+  member: Member;
+}
+
+const notSignedIn = (): HttpError =>
+  new HttpError(401, 'unauthorized', 'Sign in first');
+const removed = (): HttpError =>
+  new HttpError(401, 'removed', 'This member was removed from the shop');
+
 /** Signs a number in, and gives the token. Only its hash is stored. */
 export async function startSession(
   {db, now}: Parts,
   phone: string,
+  device: string | null,
 ): Promise<string> {
   const token = newToken();
   const userId = await userIdOf(db, phone, now());
+  await joinedMemberOfUser(db, userId);
   await db
     .insertInto('sessions')
     .values({
       id: randomUUID(),
       tokenHash: hashToken(token),
       userId,
+      device,
       createdAt: now().toISOString(),
+      lastSeenAt: now().toISOString(),
     })
     .execute();
   return token;
 }
 
+export function tokenOf(request: FastifyRequest): string {
+  return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}
+
+export function isFromDesktop(request: FastifyRequest): boolean {
+  return tokenOf(request).startsWith(DESKTOP_TOKEN_PREFIX);
+}
+
+async function desktopMemberOf(
+  parts: Parts,
+  request: FastifyRequest,
+): Promise<Member> {
+  const {status, memberId} = await findDesktop(parts, tokenOf(request));
+  if (!memberId) throw notSignedIn();
+  const [member] = await listMembers(parts.db, 'members.id', memberId);
+  if (member.status === 'removed') throw removed();
+  if (status !== 'linked') throw notSignedIn();
+  return member;
+}
+
 export async function callerOf(
-  {db}: Parts,
+  parts: Parts,
   request: FastifyRequest,
 ): Promise<Caller> {
-  const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+  if (isFromDesktop(request)) {
+    // A session that is over gets its 401 first.
+    await desktopMemberOf(parts, request);
+    throw new HttpError(
+      403,
+      'forbidden',
+      'A linked computer only reads the books',
+    );
+  }
+
+  const {db, now} = parts;
   const session = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['sessions.id as sessionId', 'userId', 'phone'])
-    .where('tokenHash', '=', hashToken(token))
+    .select([
+      'sessions.id as sessionId',
+      'userId',
+      'phone',
+      'status',
+      'lastSeenAt',
+    ])
+    .where('tokenHash', '=', hashToken(tokenOf(request)))
     .executeTakeFirst();
-  if (!session) throw new HttpError(401, 'unauthorized', 'Sign in first');
-  return {...session, member: await memberOfUser(db, session.userId)};
+  if (session?.status === 'removed') throw removed();
+  if (session?.status !== 'signedIn') throw notSignedIn();
+
+  const {sessionId, userId, phone, lastSeenAt} = session;
+  // An open app calls every few seconds, and one write a minute is enough.
+  if (differenceInMinutes(now(), lastSeenAt) >= 1)
+    await db
+      .updateTable('sessions')
+      .set({lastSeenAt: now().toISOString()})
+      .where('id', '=', sessionId)
+      .execute();
+  return {
+    sessionId,
+    userId,
+    phone,
+    member: await joinedMemberOfUser(db, userId),
+  };
+}
+
+/** As `callerOf`, for a route that needs a shop. */
+export async function memberCallerOf(
+  parts: Parts,
+  request: FastifyRequest,
+): Promise<MemberCaller> {
+  const {member, ...caller} = await callerOf(parts, request);
+  if (!member) throw new HttpError(403, 'forbidden', 'This number has no shop');
+  return {...caller, member};
 }
 
 /** The member behind a request from a phone. */
@@ -54,15 +131,21 @@ export async function memberOf(
   parts: Parts,
   request: FastifyRequest,
 ): Promise<Member> {
-  const {member} = await callerOf(parts, request);
-  if (!member) throw new HttpError(403, 'forbidden', 'This number has no shop');
+  const {member} = await memberCallerOf(parts, request);
   return member;
 }
 
-/** The member behind a request that only reads. */
+/** The member behind a request that only reads, from a phone or a linked computer. */
 export function readerOf(
   parts: Parts,
   request: FastifyRequest,
 ): Promise<Member> {
-  return memberOf(parts, request);
+  return isFromDesktop(request)
+    ? desktopMemberOf(parts, request)
+    : memberOf(parts, request);
+}
+
+export function mustManageStaff(member: Member): void {
+  if (!can(member, 'manageStaff'))
+    throw new HttpError(403, 'forbidden', 'Only the owner may do this');
 }

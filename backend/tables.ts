@@ -1,6 +1,7 @@
 import type {Generated, Kysely} from 'kysely';
 
 import type {Instant} from '@domain/days';
+import type {DesktopStatus} from '@domain/desktopSessions';
 import type {Member} from '@domain/members';
 import type {RecordTables} from './sync/tables';
 
@@ -23,7 +24,26 @@ export interface ServerTables extends RecordTables {
     userId: string;
     memberId: string | null;
     billLetter: string | null;
+    device: string | null;
+    /** An ended session is kept, so that its phone can be told why. */
+    status: Generated<'signedIn' | 'signedOut' | 'removed'>;
     createdAt: Instant;
+    lastSeenAt: Instant;
+  };
+  desktopSessions: {
+    id: string;
+    tokenHash: string;
+    nonceHash: string;
+    /** Whatever this says, the session is over from `expiresAt`. */
+    status: Exclude<DesktopStatus, 'expired'>;
+    browser: string | null;
+    system: string | null;
+    memberId: string | null;
+    /** The session of the phone that scanned the code. */
+    linkedBy: string | null;
+    createdAt: Instant;
+    lastUsedAt: Instant;
+    expiresAt: Instant;
   };
   members: Pick<Member, 'id' | 'shopId' | 'name' | 'role' | 'status'> & {
     userId: string;

@@ -1,3 +1,4 @@
+import type {Instant} from './days';
 import type {Shop} from './records';
 
 export const PERMISSIONS = [
@@ -20,6 +21,35 @@ export const OWNER_PERMS: Perms = {
   editDelete: true,
 };
 
+/** Where an invitation starts. */
+export const SELL_ONLY: Perms = {
+  sell: true,
+  collect: false,
+  parties: false,
+  stock: false,
+  reports: false,
+  editDelete: false,
+};
+
+/** With the owner, and those who are only invited. */
+export const MAX_MEMBERS = 100;
+
+/** Money is given and got on a party's page, so `collect` brings `parties` with it. */
+export function withNeededPerms(perms: Perms): Perms {
+  return {...perms, parties: perms.parties || perms.collect};
+}
+
+/** Sets one toggle, and any other that has to follow it. */
+export function togglePerm(
+  perms: Perms,
+  permission: Permission,
+  on: boolean,
+): Perms {
+  if (permission === 'parties' && !on)
+    return {...perms, parties: false, collect: false};
+  return withNeededPerms({...perms, [permission]: on});
+}
+
 export interface Member {
   id: string;
   shopId: string;
@@ -29,6 +59,25 @@ export interface Member {
   role: 'owner' | 'staff';
   perms: Perms;
   status: 'invited' | 'active' | 'removed';
+}
+
+/** A member, as `/members` gives one to the owner. */
+export interface ListedMember extends Member {
+  /** When a phone of theirs last reached the server, to the minute. Null until they join. */
+  lastSyncedAt: Instant | null;
+}
+
+/** A row of `GET /phones`. */
+export interface SignedInPhone {
+  id: string;
+  memberId: string;
+  /** Its make and model, if it gave them at sign-in. */
+  device: string | null;
+  billLetter: string | null;
+  signedInAt: Instant;
+  lastSeenAt: Instant;
+  /** It is the phone that asked. */
+  current: boolean;
 }
 
 /** Enough of a member to say who made an entry. */

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import type {FastifyInstance} from 'fastify';
 
-import {OWNER_PERMS, type Me} from '@domain/members';
+import type {DesktopMe} from '@domain/desktopSessions';
+import {OWNER_PERMS, type Me, type Member} from '@domain/members';
 import type {Shop, Unsaved} from '@domain/records';
 import {shopSchema} from '@domain/schemas';
 import {billLetterOf} from '../billLetters';
@@ -9,7 +10,27 @@ import {HttpError} from '../errors';
 import {listMembers} from '../members';
 import type {Parts} from '../parts';
 import {readShop, sealRecord} from '../records';
-import {callerOf, type Caller} from '../sessions';
+import {callerOf, isFromDesktop, readerOf, type Caller} from '../sessions';
+import {alreadyInShop} from '../staff';
+
+async function describeMember(
+  parts: Parts,
+  member: Member,
+): Promise<DesktopMe> {
+  const members = await listMembers(parts.db, 'shopId', member.shopId);
+  return {
+    phone: member.phone,
+    member,
+    shop: await readShop(parts, member.shopId),
+    billLetter: null,
+    colleagues: members.map(({id, name, phone, role}) => ({
+      id,
+      name,
+      phone,
+      role,
+    })),
+  };
+}
 
 async function describeCaller(
   parts: Parts,
@@ -17,18 +38,9 @@ async function describeCaller(
 ): Promise<Me> {
   if (!member)
     return {phone, member: null, shop: null, billLetter: null, colleagues: []};
-  const members = await listMembers(parts.db, 'shopId', member.shopId);
   return {
-    phone,
-    member,
-    shop: await readShop(parts, member.shopId),
+    ...(await describeMember(parts, member)),
     billLetter: await billLetterOf(parts.db, sessionId, member),
-    colleagues: members.map(each => ({
-      id: each.id,
-      name: each.name,
-      phone: each.phone,
-      role: each.role,
-    })),
   };
 }
 
@@ -71,12 +83,7 @@ async function createShop(
       .onConflict(row => row.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!owner)
-      throw new HttpError(
-        409,
-        'already_in_shop',
-        'This number already belongs to a shop',
-      );
+    if (!owner) throw alreadyInShop();
 
     await tx
       .insertInto('changes')
@@ -95,7 +102,9 @@ async function createShop(
 
 export function accountRoutes(app: FastifyInstance, parts: Parts): void {
   app.get('/me', async request =>
-    describeCaller(parts, await callerOf(parts, request)),
+    isFromDesktop(request)
+      ? describeMember(parts, await readerOf(parts, request))
+      : describeCaller(parts, await callerOf(parts, request)),
   );
 
   app.post('/shops', async request => {
