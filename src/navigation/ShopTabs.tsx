@@ -6,6 +6,7 @@ import {CashbookScreen} from '@/features/cashbook/screens/CashbookScreen';
 import {HomeScreen} from '@/features/home/screens/HomeScreen';
 import {ItemsScreen} from '@/features/items/screens/ItemsScreen';
 import {PartiesScreen} from '@/features/parties/screens/PartiesScreen';
+import {ReportsScreen} from '@/features/reports/screens/ReportsScreen';
 import {MoreScreen} from '@/features/settings/screens/MoreScreen';
 import {useCan} from '@/hooks/useBooks';
 import type {TabParams} from './routes';
@@ -29,6 +30,9 @@ export function ShopTabs(): ReactNode {
       )}
       {can('viewReports') && (
         <Tabs.Screen name="Cashbook" component={CashbookScreen} />
+      )}
+      {can('viewReports') && (
+        <Tabs.Screen name="Reports" component={ReportsScreen} />
       )}
       <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>

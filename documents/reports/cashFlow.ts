@@ -1,0 +1,211 @@
+import {addDays} from '@domain/days';
+import {sumOf} from '@domain/decimals';
+import {spanAround, type CashFlowReport} from '@domain/reports/cashFlow';
+import type {MoneyInAndOut} from '@domain/wallets';
+import type {Wording} from '../wording';
+import {dayCell, figureColumns, moneyCell, toneOf} from './parts';
+import type {
+  Bar,
+  Cell,
+  LeadFigure,
+  Listing,
+  ReportView,
+  TimeChart,
+  Tone,
+} from './view';
+
+function flowChart(
+  {period, step, spans}: CashFlowReport,
+  {t, format}: Wording,
+): TimeChart {
+  const peak = Math.max(
+    ...spans.flatMap(span => [span.moneyIn, span.moneyOut]),
+  );
+  const bar = (tone: Tone, amount = 0): Bar => ({
+    tone,
+    share: amount / peak,
+    figure: format.money(amount),
+  });
+
+  const steps: TimeChart['steps'] = [];
+  for (
+    let day = period.from;
+    day <= period.to;
+    day = addDays(spanAround(day, period).to, 1)
+  ) {
+    const span = spans.find(each => each.from === day);
+    steps.push({
+      label:
+        step === 'day'
+          ? format.day(day)
+          : `${format.shortMonth(day)} ${day.slice(0, 4)}`,
+      bars: [bar('good', span?.moneyIn), bar('bad', span?.moneyOut)],
+    });
+  }
+  const last = steps.length - 1;
+  return {
+    kind: 'time',
+    title: t(`reports.chart_${step}`),
+    legend: [
+      {name: t('cashbook.moneyIn'), tone: 'good'},
+      {name: t('cashbook.moneyOut'), tone: 'bad'},
+    ],
+    peak: t('reports.highest', {amount: format.money(peak)}),
+    steps,
+    ticks: [...new Set([0, Math.floor(last / 2), last])].map(
+      at => steps[at].label,
+    ),
+  };
+}
+
+function inAndOutWords(
+  {moneyIn, moneyOut}: MoneyInAndOut,
+  {t, format}: Wording,
+): string {
+  return format.parts(
+    moneyIn > 0 && t('reports.cameIn', {amount: format.amount(moneyIn)}),
+    moneyOut > 0 && t('reports.wentOut', {amount: format.amount(moneyOut)}),
+  );
+}
+
+function byFlow({period, flows}: CashFlowReport, wording: Wording): Listing {
+  const {t} = wording;
+  return {
+    title: t('reports.byFlow'),
+    columns: [
+      {head: t('paper.details'), look: 'wide'},
+      ...figureColumns(t('common.amount')),
+    ],
+    rows: flows
+      .filter(({amount}) => amount !== 0)
+      .map(({flow, amount}) => ({
+        key: flow,
+        cells: [
+          {text: t(`reports.${flow}`)},
+          moneyCell(wording, amount, toneOf(amount)),
+        ],
+        behind: {kind: 'moves', filter: {...period, flow}},
+      })),
+  };
+}
+
+const WALLET_FIGURES = [
+  'opening',
+  'moneyIn',
+  'moneyOut',
+  'transfers',
+  'closing',
+] as const;
+
+export function byWallet(
+  {period, wallets}: CashFlowReport,
+  wording: Wording,
+): Listing {
+  const {t, format} = wording;
+  return {
+    title: t('reports.byWallet'),
+    namesFigure: true,
+    columns: [
+      {head: t('common.wallet'), look: 'wide'},
+      ...figureColumns(...WALLET_FIGURES.map(name => t(`cashbook.${name}`))),
+    ],
+    rows: wallets.map(flow => ({
+      key: flow.wallet.id,
+      cells: [
+        {text: flow.wallet.name},
+        ...WALLET_FIGURES.map(name => moneyCell(wording, flow[name])),
+      ],
+      summary: format.parts(
+        t('reports.openedAt', {amount: format.amount(flow.opening)}),
+        inAndOutWords(flow, wording),
+        flow.transfers !== 0 &&
+          t('reports.transferred', {amount: format.amount(flow.transfers)}),
+      ),
+      behind: {kind: 'moves', filter: {...period, walletId: flow.wallet.id}},
+    })),
+    total: [
+      {text: t('paper.total')},
+      ...WALLET_FIGURES.map(name =>
+        moneyCell(
+          wording,
+          sumOf(wallets, flow => flow[name]),
+        ),
+      ),
+    ],
+  };
+}
+
+function bySpan(report: CashFlowReport, wording: Wording): Listing {
+  const {t, format} = wording;
+  const isDaily = report.step === 'day';
+  const figures = ({moneyIn, moneyOut}: MoneyInAndOut): Cell[] => [
+    moneyCell(wording, moneyIn),
+    moneyCell(wording, moneyOut),
+    moneyCell(wording, moneyIn - moneyOut, toneOf(moneyIn - moneyOut)),
+  ];
+  return {
+    title: t(`reports.by_${report.step}`),
+    columns: [
+      {head: t('common.date'), look: 'wide'},
+      ...figureColumns(
+        t('cashbook.moneyIn'),
+        t('cashbook.moneyOut'),
+        t('reports.net'),
+      ),
+    ],
+    rows: report.spans.map(({from, to, ...money}) => ({
+      key: from,
+      cells: [
+        isDaily ? dayCell(wording, from) : {text: format.month(from)},
+        ...figures(money),
+      ],
+      summary: inAndOutWords(money, wording),
+      behind: isDaily
+        ? {kind: 'moves', filter: {from, to}}
+        : {kind: 'month', period: {from, to}},
+    })),
+    total: [{text: t('paper.total')}, ...figures(report)],
+  };
+}
+
+export function inAndOutFigures(
+  {moneyIn, moneyOut}: MoneyInAndOut,
+  {t, format}: Wording,
+): LeadFigure[] {
+  const net = moneyIn - moneyOut;
+  return [
+    {name: t('reports.net'), amount: format.money(net)},
+    {
+      name: t('cashbook.moneyIn'),
+      amount: format.money(moneyIn),
+      tone: toneOf(moneyIn),
+    },
+    {
+      name: t('cashbook.moneyOut'),
+      amount: format.money(moneyOut),
+      tone: toneOf(-moneyOut),
+    },
+  ];
+}
+
+export function cashFlowView(
+  report: CashFlowReport,
+  wording: Wording,
+): ReportView {
+  const {t, format} = wording;
+  const moved = report.spans.length > 0;
+  return {
+    title: t('reports.cashFlow'),
+    period: report.period,
+    when: format.period(report.period),
+    figures: inAndOutFigures(report, wording),
+    charts: moved ? [flowChart(report, wording)] : [],
+    listings: () =>
+      (moved ? [byFlow, byWallet, bySpan] : [byWallet]).map(listing =>
+        listing(report, wording),
+      ),
+    empty: moved
+      ? null
+      : {title: t('reports.noFlowTitle'), message: t('reports.noFlowBody')},
+  };
+}

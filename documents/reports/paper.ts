@@ -1,0 +1,75 @@
+import type {Day} from '@domain/days';
+import type {Shop} from '@domain/records';
+import {beside, gap, NOTHING, type Block} from '../layout/blocks';
+import type {Table} from '../layout/table';
+import {figure, text, type TextStyle} from '../layout/text';
+import {pagedHtml, type Paper} from '../pages';
+import {figureStrip} from '../parts';
+import {pdfName} from '../pdfName';
+import type {Wording} from '../wording';
+import {chartBlock} from './paperCharts';
+import type {Cell, Listing, ReportView} from './view';
+
+function tableOf(
+  {title, columns, rows, total}: Listing,
+  {typed}: Wording,
+): Table {
+  const blocks = (cells: Cell[], bold: boolean): Block[] =>
+    cells.map((cell, at) => {
+      if (cell.text === '') return NOTHING;
+      const style: TextStyle =
+        cell.tone === 'late' ? {bold: true, tone: 'late'} : {bold};
+      return columns[at].look === 'end'
+        ? figure(cell.text, style)
+        : text(typed(cell.text), style);
+    });
+  return {
+    // The title stands in the heads, so that every page repeats it.
+    columns: columns.map(column =>
+      column.look === 'wide' ? {...column, head: title} : column,
+    ),
+    rows: [
+      ...rows.map(row => ({cells: blocks(row.cells, false)})),
+      ...(total ? [{cells: blocks(total, true), isTotal: true}] : []),
+    ],
+  };
+}
+
+export function reportFileName(
+  shop: Shop,
+  {title, period: {from, to}}: ReportView,
+): string {
+  return pdfName(shop.name, title, from === to ? to : `${from} to ${to}`);
+}
+
+export function reportPaper(
+  view: ReportView,
+  {shop, logo, today}: {shop: Shop; logo: string | null; today: Day},
+  wording: Wording,
+): Paper {
+  const {t, format} = wording;
+  const heading = {
+    shop,
+    logo,
+    title: view.title,
+    when: view.when,
+    note: t('paper.madeOn', {day: format.fullDay(today)}),
+    subject: view.title,
+  };
+  const charts = view.charts.flatMap((chart, at) => [
+    at > 0 && gap(16),
+    {grow: chartBlock(chart, wording)},
+  ]);
+  const sections = [
+    view.figures.length > 0 && figureStrip(view.figures),
+    view.empty && text(view.empty.title, {tone: 'muted', align: 'center'}),
+    charts.length > 0 && beside(...charts),
+    ...view
+      .listings()
+      .map(listing => listing.rows.length > 0 && tableOf(listing, wording)),
+  ];
+  return {
+    html: pagedHtml(heading, sections, wording),
+    name: reportFileName(shop, view),
+  };
+}
