@@ -9,6 +9,7 @@ import {buildPreview, servePreview} from '../driver/builtPreview';
 import {ROOT} from '../expo';
 import {modulesIn} from '../modulesIn';
 import {printPapers} from './papers';
+import {printReports} from './reportPapers';
 import {runTour} from './runTour';
 import type {Tour} from './tour';
 
@@ -55,6 +56,7 @@ async function drawAll(): Promise<void> {
   }
   if (isAskedFor('papers', options.only)) {
     await printPapers(browser, path.join(ROOT, 'screenshots'));
+    await printReports(browser, path.join(ROOT, 'screenshots'), languages);
     console.log('Drew papers');
   }
   await browser.close();

@@ -47,10 +47,10 @@ function OverTime({title, legend, peak, steps, ticks}: TimeChart): ReactNode {
           <View
             key={step.label}
             className="flex-1 flex-row items-end justify-center">
-            {step.bars.map(({share, tone = 'plain'}) => (
+            {step.bars.map(({share, tone}) => (
               <View
                 key={tone}
-                className={`w-2/5 max-w-8 rounded-t-sm ${FILLS[tone]}`}
+                className={`w-2/5 max-w-8 rounded-t-sm ${FILLS[tone ?? 'plain']}`}
                 style={{
                   height: `${share * 100}%`,
                   minHeight: share > 0 ? 2 : 0,

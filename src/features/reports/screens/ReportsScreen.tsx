@@ -6,6 +6,7 @@ import {
   REPORT_PERIODS,
   reportPeriod,
   type ReportPeriodChoice,
+  type ReportPeriodName,
 } from '@domain/reports/periods';
 import {PeriodInput} from '@/components/form/PeriodInput';
 import {Screen} from '@/components/ui/Screen';
@@ -24,7 +25,7 @@ export function ReportsScreen(): ReactNode {
       root
       title={t('tabs.reports')}
       subtitle={isValid ? format.period(period) : undefined}>
-      <PeriodInput
+      <PeriodInput<ReportPeriodName>
         named={REPORT_PERIODS.map(value => ({
           value,
           label: t(PERIOD_WORDS[value]),
