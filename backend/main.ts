@@ -1,6 +1,7 @@
 import {buildApp} from './app';
+import {folderStore} from './fileStore';
 import {migrate} from './migrations';
-import {connectPostgres} from './postgres';
+import {connectPostgres, readDatabaseMark} from './postgres';
 import {readSettings} from './settings';
 import {smsByMail} from './sms';
 import {createVault} from './vault';
@@ -17,6 +18,8 @@ async function serve(): Promise<void> {
   const app = await buildApp(
     {
       db,
+      databaseMark: () => readDatabaseMark(db),
+      files: folderStore(settings.FILES_DIR),
       vault: createVault(settings.DATA_KEY),
       sendSms: smsByMail(settings),
       now: () => new Date(),

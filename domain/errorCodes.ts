@@ -14,7 +14,12 @@ export type ErrorCode =
   | 'locked'
   | 'removed'
   | 'link_expired'
-  | 'already_in_shop';
+  | 'already_in_shop'
+  | 'future_date'
+  | 'missing_record'
+  | 'restored'
+  | 'not_image'
+  | 'storage_full';
 
 export interface ErrorBody {
   code: ErrorCode;

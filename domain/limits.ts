@@ -15,6 +15,8 @@ export const LIMITS = {
   closingLine: 200,
   payTo: 80,
   opsInPush: 500,
+  bytesInPush: 4_000_000,
+  changesInPull: 1000,
   photoBytes: 1_000_000,
   pagesInPdf: 500,
 } as const;

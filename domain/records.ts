@@ -153,6 +153,17 @@ export interface Records {
 }
 
 export type Table = keyof Records;
+export type AnyRecord = Records[Table];
+
+/** A record names only records of the tables before its own. */
+export const TABLES = [
+  'shops',
+  'wallets',
+  'parties',
+  'items',
+  'entries',
+  'attachments',
+] as const satisfies Table[];
 
 /** A record as a form hands it over, before it is saved. */
 export type Unsaved<R> = Omit<R, keyof Stamp>;

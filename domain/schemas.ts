@@ -39,7 +39,7 @@ const amount = z.int().min(0).max(LIMITS.amount);
 const signedAmount = z.int().min(-LIMITS.amount).max(LIMITS.amount);
 const quantity = z.int().min(0).max(LIMITS.quantity);
 /** A plain file name, so that no record can point outside the photos' folder. */
-const storagePath = z
+export const storagePathSchema = z
   .string()
   .regex(/^[\w-]{1,100}\.(jpg|png|webp)$/, 'not the path of a stored image');
 
@@ -51,7 +51,7 @@ export const shopSchema = z.object({
   currency: z.string().regex(/^[A-Z]{3}$/),
   country: z.string().regex(/^[A-Z]{2}$/),
   timeZone: z.string().max(64).refine(isTimeZone, 'not a time zone'),
-  logoUrl: orNull(storagePath),
+  logoUrl: orNull(storagePathSchema),
   closingLine: orNull(z.string().max(LIMITS.closingLine)),
 });
 
@@ -134,7 +134,7 @@ export const RECORD_SCHEMAS: {[T in Table]: z.ZodType<Unsaved<Records[T]>>} = {
   attachments: z.object({
     id: idSchema,
     entryId: idSchema,
-    storagePath,
+    storagePath: storagePathSchema,
     kind: z.enum(ATTACHMENT_KINDS),
     takenAt: instantSchema,
   }),

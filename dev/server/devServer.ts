@@ -8,6 +8,7 @@ import {createVault} from '@backend/vault';
 import {requestCode, verifyCode} from '@/api/account';
 import {createApi} from '@/api/client';
 import {printerRoutes} from '../printer/routes';
+import {memoryFiles} from './memoryFiles';
 import {memoryStore} from './memoryStore';
 import {pdfRoute} from './pdfRoute';
 
@@ -40,6 +41,8 @@ export async function startDevServer({
   const inbox: Text[] = [];
   const parts: Parts = {
     db: given.db ?? memoryStore(),
+    databaseMark: async () => 'dev',
+    files: memoryFiles(),
     vault: createVault(randomBytes(32)),
     now: () => new Date(),
     async sendSms(phone, text) {

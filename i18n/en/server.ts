@@ -15,4 +15,11 @@ export const server = {
   already_in_shop: 'This number already belongs to a shop',
   removed: "You no longer work in this shop's book",
   link_expired: 'Code expired',
+  future_date: "Its date is in the future. Check the phone's date.",
+  missing_record:
+    "It needs a party, item or entry that isn't backed up yet. It will follow once that is.",
+  restored: 'The server is catching up. Try again in a minute.',
+  not_image: 'That file is not a photo',
+  storage_full:
+    'The server has no room for photos just now. They stay on this phone until it has.',
 };

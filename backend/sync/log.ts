@@ -1,0 +1,167 @@
+/** Reads and writes a shop's rows of `changes`. */
+import type {SelectQueryBuilder} from 'kysely';
+
+import type {Change, Table} from '@domain/records';
+import {photoOf} from '@domain/sync';
+import type {Parts} from '../parts';
+import {openRecord, sealRecord} from '../records';
+import type {ServerTables} from '../tables';
+
+export type Log = Pick<Parts, 'db' | 'vault'> & {shopId: string};
+
+/** One version of a record. */
+export type Logged = Change & {
+  revision: number;
+  superseded: boolean;
+  current: boolean;
+  overrules: string | null;
+};
+
+type Rows = SelectQueryBuilder<ServerTables, 'changes', object>;
+type IdColumn = 'recordId' | 'opId' | 'entryId';
+
+/** Well under the number of values that a statement can bind. */
+const IDS_IN_QUERY = 10_000;
+
+async function inChunks<T>(
+  ids: string[],
+  read: (chunk: string[]) => Promise<T[]>,
+): Promise<T[]> {
+  const distinct = [...new Set(ids)];
+  const chunks: T[][] = [];
+  for (let start = 0; start < distinct.length; start += IDS_IN_QUERY)
+    chunks.push(await read(distinct.slice(start, start + IDS_IN_QUERY)));
+  return chunks.flat();
+}
+
+function rowsOf({db, shopId}: Log): Rows {
+  return db.selectFrom('changes').where('shopId', '=', shopId);
+}
+
+async function opened({vault, shopId}: Log, query: Rows): Promise<Logged[]> {
+  const rows = await query
+    .select([
+      'revision',
+      'tableName',
+      'superseded',
+      'replaced',
+      'overrules',
+      'body',
+    ])
+    .orderBy('revision')
+    .execute();
+  return rows.map(
+    row =>
+      ({
+        table: row.tableName,
+        record: openRecord(vault, shopId, row.body),
+        revision: row.revision,
+        superseded: row.superseded === 1,
+        current: row.superseded === 0 && row.replaced === 0,
+        overrules: row.overrules,
+      }) as Logged,
+  );
+}
+
+export function readSince(
+  log: Log,
+  since: number,
+  limit: number,
+): Promise<Logged[]> {
+  // Revisions have no gaps.
+  return opened(
+    log,
+    rowsOf(log)
+      .where('revision', '>', since)
+      .where('revision', '<=', since + limit),
+  );
+}
+
+/** Every version with one of the ids in a column. Each record's come oldest first. */
+export function readVersions(
+  log: Log,
+  column: IdColumn,
+  ids: string[],
+): Promise<Logged[]> {
+  return inChunks(ids, chunk =>
+    opened(log, rowsOf(log).where(column, 'in', chunk)),
+  );
+}
+
+/** The table of each of these records that the shop has. */
+export async function readTables(
+  log: Log,
+  ids: string[],
+): Promise<Map<string, Table>> {
+  const rows = await inChunks(ids, chunk =>
+    rowsOf(log)
+      .select(['recordId', 'tableName'])
+      .where('recordId', 'in', chunk)
+      .execute(),
+  );
+  return new Map(rows.map(row => [row.recordId, row.tableName]));
+}
+
+/** The first record to have named a photo. */
+export async function readFirstUse(
+  log: Log,
+  storagePath: string,
+): Promise<Logged | undefined> {
+  const [first] = await opened(
+    log,
+    rowsOf(log).where('storagePath', '=', storagePath).limit(1),
+  );
+  return first;
+}
+
+/** Makes the shop's other writers wait for this transaction, and gives its revision. */
+export async function lockShop({db, shopId}: Log): Promise<number> {
+  const {revision} = await db
+    .updateTable('shops')
+    .set(row => ({revision: row.ref('revision')}))
+    .where('id', '=', shopId)
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+  return revision;
+}
+
+/** Adds versions after `lockShop`, and marks the earlier revisions that they replace. */
+export async function append(
+  {db, vault, shopId}: Log,
+  added: Logged[],
+  replaced: number[],
+): Promise<void> {
+  const last = added.at(-1);
+  if (!last) return;
+  await db
+    .insertInto('changes')
+    .values(
+      added.map(version => ({
+        shopId,
+        revision: version.revision,
+        opId: version.record.versionId,
+        tableName: version.table,
+        recordId: version.record.id,
+        superseded: version.superseded ? 1 : 0,
+        replaced: version.superseded || version.current ? 0 : 1,
+        overrules: version.overrules,
+        entryId:
+          version.table === 'attachments' ? version.record.entryId : null,
+        storagePath: photoOf(version),
+        body: sealRecord(vault, shopId, version.record),
+      })),
+    )
+    .execute();
+  if (replaced.length > 0)
+    await db
+      .updateTable('changes')
+      .set({replaced: 1})
+      .where('shopId', '=', shopId)
+      .where('revision', 'in', replaced)
+      .execute();
+  await db
+    .updateTable('shops')
+    .set({revision: last.revision})
+    .where('id', '=', shopId)
+    .execute();
+}
