@@ -1,7 +1,8 @@
+import {Directory, File, Paths} from 'expo-file-system';
 import {Linking, Platform} from 'react-native';
 import Share, {Social, type ShareSingleOptions} from 'react-native-share';
 
-import type {Sharing} from '@/services/documents';
+import type {PhotoToShare, Sharing} from '@/services/documents';
 
 const PDF_TYPE = 'application/pdf';
 
@@ -16,6 +17,26 @@ type ChatOptions = ShareSingleOptions & {whatsAppNumber: string};
 /** WhatsApp takes the country code and the number, with no plus. */
 function whatsAppNumber(phone: string): string {
   return phone.replace(/\D/g, '');
+}
+
+/** Another app may read a file long after it was handed over, once there is a signal. */
+const COPIES_KEPT_MS = 24 * 60 * 60 * 1000;
+
+/** Android shares files only from the cache. Each batch has a folder named for the moment it was made. */
+async function copyToCache(photos: PhotoToShare[]): Promise<string[]> {
+  const batches = new Directory(Paths.cache, 'shared-photos');
+  const batch = new Directory(batches, String(Date.now()));
+  batch.create({intermediates: true});
+  for (const earlier of batches.list())
+    if (Date.now() - Number(earlier.name) > COPIES_KEPT_MS) earlier.delete();
+
+  return Promise.all(
+    photos.map(async ({uri, name}) => {
+      const copy = new File(batch, name);
+      await new File(uri).copy(copy);
+      return copy.uri;
+    }),
+  );
 }
 
 export const sharing: Sharing = {
@@ -48,6 +69,14 @@ export const sharing: Sharing = {
 
   async pdf(pdf) {
     await Share.open({url: pdf.uri, type: PDF_TYPE, failOnCancel: false});
+  },
+
+  async photos(photos) {
+    await Share.open({
+      urls: await copyToCache(photos),
+      type: 'image/jpeg',
+      failOnCancel: false,
+    });
   },
 
   async text(message) {

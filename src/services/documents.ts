@@ -4,6 +4,13 @@ export interface PdfFile {
   name: string;
 }
 
+export interface PhotoToShare {
+  /** Where the app keeps it. */
+  uri: string;
+  /** What the other app should call it, with its extension. No two of one batch are alike. */
+  name: string;
+}
+
 export interface PdfMaker {
   /**
    * Prints HTML to A4 pages (595 × 842 points) with no margin, as a file in the cache.
@@ -21,5 +28,6 @@ export interface Sharing {
   textToWhatsApp(text: string, phone: string): Promise<boolean>;
   /** Opens the share sheet. */
   pdf(pdf: PdfFile): Promise<void>;
+  photos(photos: PhotoToShare[]): Promise<void>;
   text(text: string): Promise<void>;
 }

@@ -37,5 +37,8 @@ export const sharing: Sharing = {
     return true;
   },
   pdf: pdf => openPdf('Share sheet', pdf),
+  async photos(photos) {
+    for (const file of photos) await happen({what: 'Share sheet', file});
+  },
   text: text => happen({what: 'Share sheet', text}),
 };

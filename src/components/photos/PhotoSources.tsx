@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Images from 'lucide-react-native/icons/images';
 import {useState, type ReactNode} from 'react';
 
@@ -45,6 +46,7 @@ export function PhotoSources({sizes, onKept}: Props): ReactNode {
           />
         </Notice>
       )}
+      {pick.busy && <Notice icon={Hourglass} text={t('photos.preparing')} />}
       <RowGroup>
         <MenuRow
           icon={Camera}

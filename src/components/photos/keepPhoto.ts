@@ -9,6 +9,14 @@ export const LOGO_SIZES: PhotoSize[] = [
   {longestSide: 400, format: 'png', quality: 100},
 ];
 
+/** The first keeps a bill's small print readable. The rest are for a grainy photo, which packs badly. */
+export const PAPER_SIZES: PhotoSize[] = [
+  {longestSide: 2000, format: 'jpg', quality: 75},
+  {longestSide: 1600, format: 'jpg', quality: 70},
+  {longestSide: 1280, format: 'jpg', quality: 60},
+  {longestSide: 1024, format: 'jpg', quality: 50},
+];
+
 /** Stores a photo at the first of the sizes that comes under the limit, and gives its storage path. */
 export async function keepPhoto(
   {

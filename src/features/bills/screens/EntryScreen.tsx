@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {isBill} from '@domain/entries';
 import {can, canCreateEntry} from '@domain/permissions';
 import {entryTitle} from '@i18n/describe';
+import {EntryPhotos} from '@/components/photos/EntryPhotos';
 import {Button} from '@/components/ui/Button';
 import {LoadedScreen, Screen} from '@/components/ui/Screen';
 import {readEntryWithHistory, type DetailedEntry} from '@/data/entryHistory';
@@ -56,6 +57,7 @@ export function EntryScreen({
               can(member, 'seePartyBalances') ? openParty : undefined
             }
           />
+          <EntryPhotos entry={entry} />
           <EntryHistory versions={versions} />
         </Screen>
       )}

@@ -1,0 +1,10 @@
+import {papersFor} from './attachments';
+
+test.each([
+  ['sell', ['handwritten']],
+  ['collect', ['cash_receipt', 'voucher']],
+  ['stock', ['supplier_invoice']],
+  ['reports', []],
+])('a clerk with only "%s" may scan %j', (perm, papers) => {
+  expect(papersFor({role: 'clerk', perms: {[perm]: true}})).toEqual(papers);
+});

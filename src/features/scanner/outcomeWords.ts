@@ -1,0 +1,38 @@
+import {isBill} from '@domain/entries';
+import type {Paisa} from '@domain/money';
+import type {Format} from '@i18n/format';
+import type {Translate} from '@i18n/translate';
+import type {ScanKind} from './scanForm';
+
+interface Effects {
+  kind: ScanKind;
+  total: Paisa;
+  /** Null when no balance moves. */
+  partyName: string | null;
+  /** Null when no money moves. */
+  walletName: string | null;
+}
+
+/** What saving would do, as a sentence each. */
+export function outcomeWords(
+  {kind, total, partyName, walletName}: Effects,
+  t: Translate,
+  format: Format,
+): Record<'balance' | 'wallet' | 'stock', string> {
+  const amount = format.money(total);
+  const comesIn = kind === 'sale' || kind === 'payment_in';
+  return {
+    balance:
+      partyName === null
+        ? t('scanner.balanceSame')
+        : t(`scanner.effect_${kind}`, {amount, name: partyName}),
+    wallet:
+      walletName === null
+        ? t('scanner.walletSame')
+        : t(comesIn ? 'scanner.walletIn' : 'scanner.walletOut', {
+            amount,
+            name: walletName,
+          }),
+    stock: t(isBill(kind) ? 'scanner.stockIfItems' : 'scanner.stockSame'),
+  };
+}

@@ -1,0 +1,116 @@
+import {fillBill, pickParty, saveBill, writeBill} from '@dev/driver/bills';
+import {cashOut} from '@dev/driver/cashbook';
+import {addItem} from '@dev/driver/items';
+import {addParty} from '@dev/driver/parties';
+import {fillInvoice, photograph, startScan} from '@dev/driver/scanner';
+import {expect, test} from '@test/support/journey';
+
+async function addSupplier(phone, name, opening = '') {
+  await addParty(phone, {name, type: 'supplier', opening});
+  await phone.sees('You gave');
+  await phone.tap('Back', 'Home');
+}
+
+test("acceptance 7: scanning a supplier's bill whose number is already in the book gives a warning", async ({
+  phone,
+}) => {
+  await addSupplier(phone, 'Madina');
+  await writeBill(phone, 'purchase', {
+    party: 'Madina',
+    billNo: 'INV-007',
+    amount: '5000',
+  });
+  await phone.tap('Back');
+
+  await startScan(phone, 'supplier_invoice');
+  await fillInvoice(phone, {
+    supplier: 'Madina',
+    billNo: 'inv 7',
+    amount: '5200',
+  });
+  await phone.tap('Save');
+  await phone.sees(
+    'Madina already has an entry with this number.',
+    'Purchase INV-007',
+  );
+
+  await phone.tap('Cancel', 'Back', 'Discard');
+  await phone.sees('Payable Rs 5,000');
+});
+
+test('a scanned invoice changes the stock once its items are added', async ({
+  phone,
+}) => {
+  await addItem(phone, {name: 'Sugar', unit: 'kg'});
+  await addSupplier(phone, 'Madina');
+  await startScan(phone, 'supplier_invoice');
+  await fillInvoice(phone, {supplier: 'Madina', amount: '2900'});
+  await phone.sees(
+    'Rs 2,900 is on credit from Madina. No wallet changes. Stock changes only if items are added.',
+  );
+
+  await phone.tap('Save and add items');
+  await fillBill(phone, 'purchase', {
+    lines: [{item: 'Sugar', qty: '20', price: '145'}],
+  });
+  await saveBill(phone);
+  await phone.sees('Photos', 'From a photo');
+  await phone.tap('Back');
+  await phone.sees('Payable Rs 2,900');
+  await phone.tap('Items');
+  await phone.sees('20 kg');
+});
+
+test("with the camera refused, a receipt from the gallery pays off a supplier's balance", async ({
+  phone,
+}) => {
+  await addSupplier(phone, 'Madina', '5000');
+  await phone.set({cameraRefused: true});
+  await phone.tap('Scan bill', 'Take a photo');
+  await phone.sees('Choose a photo from the gallery,');
+  await phone.pickPhoto('Choose from gallery', await photograph(phone));
+  await phone.tap('Cash receipt…', 'Money out', 'Choose party');
+  await pickParty(phone, 'Madina');
+  await phone.type('Amount', '2000');
+  await phone.sees(
+    'Rs 2,000 goes out of Cash.',
+    'You will owe Madina Rs 3,000',
+  );
+  await saveBill(phone);
+  await phone.tap('Back');
+  await phone.sees('Payable Rs 3,000', 'Cash out today Rs 2,000');
+});
+
+test("a photo that can't be read, and a full phone, each say so and keep the form", async ({
+  phone,
+}) => {
+  await startScan(phone, 'handwritten');
+  await phone.type('Amount', '750');
+  await phone.tap('Paid now', 'Retake');
+  await phone.pickPhoto('Choose from gallery', Buffer.from('not a picture'));
+  await phone.sees("That photo couldn't be used.");
+  await phone.set({diskFull: true});
+  await phone.tap('Close', 'Save');
+  await phone.sees("The phone's storage is full,");
+
+  await phone.set({diskFull: false});
+  await saveBill(phone);
+  await phone.sees('Rs 750', 'Photos');
+});
+
+test('a photo added to an entry opens full-screen, and a double tap enlarges it', async ({
+  phone,
+}) => {
+  await cashOut(phone, {amount: '9000', note: 'Rent'});
+  await phone.tap('Rent…', 'Add a photo…');
+  await phone.pickPhoto('Take a photo', await photograph(phone));
+  await phone.tap('Save', 'Open photo 1');
+  await phone.sees('Pinch or double-tap to zoom');
+
+  const photo = phone.front.getByLabel('Photo of the paper');
+  const {width} = phone.page.viewportSize();
+  await phone.page.mouse.dblclick(width / 2, 300, {delay: 30});
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(2 * width);
+});
