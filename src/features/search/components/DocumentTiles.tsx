@@ -1,0 +1,42 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import type {EntryPhoto} from '@domain/attachments';
+import {entryFigure, entrySubject} from '@i18n/describe';
+import {PhotoGrid, PhotoTile} from '@/components/photos/PhotoTile';
+import {Text} from '@/components/ui/Text';
+import {useFormat} from '@/hooks/useBooks';
+import {useWords} from '@/hooks/useWords';
+
+/** A line of photos, each over its entry's party, amount and day. */
+export function DocumentTiles({photos}: {photos: EntryPhoto[]}): ReactNode {
+  const t = useWords();
+  const format = useFormat();
+  return (
+    <PhotoGrid>
+      {photos.map(photo => {
+        const subject = entrySubject(photo.entry, t);
+        const figure = entryFigure(photo.entry, format);
+        const day = format.day(photo.entry.date);
+        return (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            name={format.parts(subject, figure, day)}>
+            <View className="px-1.5 py-1.5">
+              <Text size="tag" numberOfLines={1}>
+                {subject}
+              </Text>
+              <Text size="tab" tone="label">
+                {figure}
+              </Text>
+              <Text size="tab" tone="muted">
+                {day}
+              </Text>
+            </View>
+          </PhotoTile>
+        );
+      })}
+    </PhotoGrid>
+  );
+}
