@@ -5,11 +5,13 @@ import {
   type Names,
   type PrintedLine,
 } from './accountRows';
+import {isBill} from './entries';
 import type {Paisa} from './money';
 import type {Entry, Party, Shop} from './records';
 
 export interface InvoiceSource extends Names {
   shop: Shop;
+  /** Or a payment, whose receipt is made from the same figures. */
   bill: Entry;
   party: Party | null;
   /** All of the party's, in book order. With none, the invoice shows no balance. */
@@ -28,6 +30,12 @@ export interface Invoice extends Pick<
   left: Paisa;
   /** The party's balance around the bill, signed as in `accountRows`. A void bill has none. */
   balance: {before: Paisa; after: Paisa} | null;
+}
+
+/** A bill has one, and so has money from or to a party. The shop's own cash in and out has nobody to hand it to. */
+export function hasReceipt({kind, partyId}: Entry): boolean {
+  const isPayment = kind === 'payment_in' || kind === 'payment_out';
+  return isBill(kind) || (isPayment && partyId !== null);
 }
 
 export function invoiceOf(source: InvoiceSource): Invoice {

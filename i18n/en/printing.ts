@@ -1,1 +1,53 @@
-export const printing = {};
+export const printing = {
+  print: 'Print',
+  receipt: 'Receipt',
+  voidPayment: 'This payment was cancelled.',
+  test: 'Test print',
+  testNote: 'If each line just fits across the paper, the width is right.',
+  settings: 'Printer settings',
+  connection: 'Connection',
+  over_bt: 'Bluetooth',
+  over_wifi: 'Wi-Fi',
+  over_usb: 'USB',
+  paired: 'Paired',
+  nearby: 'Nearby',
+  search: 'Search for printers',
+  noneNearby:
+    "No printer found. Switch it on, or pair it in the phone's Bluetooth settings, and search again.",
+  searchRefused:
+    'This phone finds new printers only with the Location permission.',
+  pairing: 'Pairing. The PIN is usually 0000 or 1234.',
+  notPaired: 'Could not pair. The PIN is usually 0000 or 1234.',
+  chooseOne: 'Choose a printer first.',
+  host: 'IP address',
+  hostHint: 'Most printers print it if you hold Feed while switching on.',
+  port: 'Port',
+  badHost: 'Type just four numbers with dots, such as 192.168.1.50',
+  badPort: 'Type a number from 1 to 65535. Most printers use 9100.',
+  paper: 'Paper width',
+  millimetres: '{{width}} mm',
+  saveAndPrint: 'Save and print',
+  sent: 'Sent to the printer',
+  failed: 'Could not print. Try again.',
+  savePdf: 'Save PDF',
+  notFound: 'Printer not found',
+  check_bt:
+    'Check that the printer is on, close by, and not in use by another phone.',
+  check_wifi:
+    'Check that the printer is on, and on the same Wi-Fi as this phone.',
+  check_usb:
+    'Check that the printer is on, and joined to this phone with an OTG cable.',
+  lost: 'Printing stopped half-way',
+  lostHelp:
+    'The connection was lost. Look at the paper first: Retry prints the whole receipt again.',
+  bluetoothOff: 'Bluetooth is off',
+  bluetoothOffHelp: 'Switch it on to reach your printer.',
+  switchOn: 'Switch on Bluetooth',
+  bluetoothRefused: 'Bluetooth is not allowed',
+  bluetoothRefusedHelp:
+    'In Settings, allow this app to use Bluetooth or Nearby devices.',
+  usbRefused: 'USB is not allowed',
+  usbRefusedHelp: 'Retry, and tap OK when the phone asks about the printer.',
+  afterBill: 'Balance after bill',
+  afterPayment: 'Balance after payment',
+};

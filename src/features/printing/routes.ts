@@ -1,3 +1,6 @@
 import type {Routes} from '@/navigation/routes';
+import {PrinterScreen} from './screens/PrinterScreen';
 
-export const printingRoutes: Routes = {};
+export const printingRoutes: Routes = {
+  Printer: {component: PrinterScreen},
+};

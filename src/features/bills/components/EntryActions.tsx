@@ -2,9 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {isBill} from '@domain/entries';
+import {hasReceipt} from '@domain/invoice';
 import {canChangeEntry} from '@domain/permissions';
 import type {Entry, NamedEntry} from '@domain/records';
 import {EntryRow} from '@/components/ledger/EntryRow';
@@ -33,6 +34,7 @@ export function EntryActions({entry}: {entry: NamedEntry}): ReactNode {
   const t = useWords();
   const {books, member} = useOpenShop();
   const {navigate} = useNavigation();
+  const {fontScale} = useWindowDimensions();
 
   const voiding = useTask(async () => {
     const agreed = await ask({
@@ -52,23 +54,29 @@ export function EntryActions({entry}: {entry: NamedEntry}): ReactNode {
     showDone(t('entry.voided'));
   });
 
+  const changes = entry.status === 'active' &&
+    canChangeEntry(member, entry) && (
+      <>
+        <ActionTile
+          icon={Pencil}
+          label={t('common.edit')}
+          onPress={() => navigate(editorOf(entry), {entryId: entry.id})}
+        />
+        <ActionTile icon={Ban} label={t('entry.void')} onPress={voiding.run} />
+      </>
+    );
+  // A bill's five tiles fit across a small phone only while their words are the usual size.
+  const inTwoRows = isBill(entry.kind) && fontScale > 1;
+
   return (
-    <View className="flex-row gap-2">
-      <PrintTile entry={entry} />
-      {isBill(entry.kind) && <InvoiceTiles entry={entry} />}
-      {entry.status === 'active' && canChangeEntry(member, entry) && (
-        <>
-          <ActionTile
-            icon={Pencil}
-            label={t('common.edit')}
-            onPress={() => navigate(editorOf(entry), {entryId: entry.id})}
-          />
-          <ActionTile
-            icon={Ban}
-            label={t('entry.void')}
-            onPress={voiding.run}
-          />
-        </>
+    <View className="gap-2">
+      <View className="flex-row gap-2">
+        {hasReceipt(entry) && <PrintTile entryId={entry.id} />}
+        {isBill(entry.kind) && <InvoiceTiles entry={entry} />}
+        {!inTwoRows && changes}
+      </View>
+      {inTwoRows && changes && (
+        <View className="flex-row gap-2">{changes}</View>
       )}
     </View>
   );

@@ -1,0 +1,17 @@
+import type {Invoice} from '@domain/invoice';
+import type {Wording} from '../wording';
+
+/** "You paid · Cash", as the party reads it. */
+export function whoPaid(
+  {kind, walletName}: Invoice,
+  {t, format}: Wording,
+): string {
+  return format.parts(
+    t(
+      kind === 'payment_in'
+        ? 'paper.payment_customer'
+        : 'paper.payment_supplier',
+    ),
+    walletName,
+  );
+}

@@ -1,0 +1,43 @@
+import {invoicePaper} from '@documents/invoice';
+import {receiptOf} from '@documents/receipt/layout';
+import {paymentPaper} from '@documents/receipt/paymentPaper';
+import type {Receipt} from '@documents/receipt/rows';
+import {wordingFor, type Wording} from '@documents/wording';
+import {isBill} from '@domain/entries';
+import type {Invoice} from '@domain/invoice';
+import {readInvoice} from '@/data/statements';
+import {useBooks, useCan} from '@/hooks/useBooks';
+import {useServices} from '@/hooks/useServices';
+import {useLanguage} from '@/hooks/useWords';
+import {readLogo} from '../sharing/readLogo';
+import type {PdfJob} from '../sharing/usePdf';
+
+interface EntryPapers {
+  receipt(entryId: string): Promise<Receipt>;
+  pdf(entryId: string): Promise<PdfJob>;
+}
+
+/** A bill or a payment on paper: in the party's language, and with a balance only if the member may see it. */
+export function useEntryPapers(): EntryPapers {
+  const books = useBooks();
+  const withBalance = useCan()('seePartyBalances');
+  const appLanguage = useLanguage();
+  const {photoFiles} = useServices();
+
+  function wordingOf({party, shop}: Invoice): Wording {
+    return wordingFor(party?.language ?? appLanguage, shop, books.today());
+  }
+
+  return {
+    async receipt(entryId) {
+      const invoice = await readInvoice(books, entryId, {withBalance});
+      return receiptOf(invoice, wordingOf(invoice));
+    },
+    async pdf(entryId) {
+      const invoice = await readInvoice(books, entryId, {withBalance});
+      const paperOf = isBill(invoice.kind) ? invoicePaper : paymentPaper;
+      const logo = await readLogo(photoFiles, invoice.shop);
+      return {paper: paperOf(invoice, wordingOf(invoice), logo)};
+    },
+  };
+}
