@@ -1,1 +1,34 @@
-export const linking = {};
+export const linking = {
+  stepOpen: 'On the computer, open',
+  stepScan:
+    'Then scan the code that it shows. A computer can read your book, but never change it.',
+  scan: 'Scan the code',
+  forStaff: 'Link for a clerk',
+  whoUses: 'Who will use the computer?',
+  forMember: 'For {{name}}',
+  sessions: 'Linked computers',
+  emptyTitle: 'No computer is linked',
+  idleRule: 'A computer signs out by itself after {{hours}} hours without use.',
+  unknownBrowser: 'A browser',
+  lastUsed: 'Last used: {{when}}',
+  revoke: 'Revoke',
+  revokeTitle: 'Revoke this computer?',
+  revokeBody:
+    'The book is cleared from its screen. To use it again, scan a new code.',
+  revoked: 'The computer was signed out',
+  aim: "Point the camera at the code on the computer's screen.",
+  askTitle: 'Link this computer?',
+  askBody: 'Whoever uses it will see all that you can see of {{shop}}.',
+  askBodyFor: 'Whoever uses it will see all that {{name}} can see of {{shop}}.',
+  askWarning: 'Never link a code that someone sent you.',
+  link: 'Link',
+  linked: 'Desktop linked',
+  scanNewCode: "Scan the new code on the computer's screen.",
+  notOurs: "That isn't a Jamabaki code",
+  cameraRefusedTitle: "The camera isn't allowed",
+  cameraRefusedBody:
+    'Jamabaki needs it to read the code on the computer. Allow it in Settings, then come back.',
+  cameraFailedTitle: "The camera didn't start",
+  cameraFailedBody: 'Close any other app that is using it, and try again.',
+  scanOurCode: "Keep only the computer's code inside the corners.",
+};

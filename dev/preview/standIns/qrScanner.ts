@@ -1,3 +1,0 @@
-import type {QrScanner} from '@/services/qrScanner';
-
-export const qrScanner: QrScanner = {};
