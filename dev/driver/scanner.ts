@@ -65,3 +65,10 @@ export async function scanInvoice(
   await phone.sees(t('entry.history'));
   await phone.tap(t('common.back'));
 }
+
+/** Leaves the phone on Home, like one whose signal went after its entries had arrived and before their photos. */
+export async function goOfflineWithoutPhotos(phone: Phone): Promise<void> {
+  await phone.set({airplane: true});
+  await phone.page.evaluate(() => caches.delete('photos'));
+  await phone.restart();
+}

@@ -36,4 +36,7 @@ export const scanner: Messages['scanner'] = {
   stockSame: 'স্টক বদলাবে না।',
   saveAndAddItems: 'সেভ করে পণ্য যোগ করুন',
   saved: 'ছবিসহ {{amount}} সেভ হয়েছে',
+  cameIn: 'টাকা এল',
+  wentOut: 'টাকা গেল',
+  dragHint: 'ছবি সরান বা বড় করুন',
 };

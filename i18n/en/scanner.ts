@@ -34,4 +34,7 @@ export const scanner = {
   stockSame: 'Stock does not change.',
   saveAndAddItems: 'Save and add items',
   saved: '{{amount}} saved with its photo',
+  cameIn: 'It came in',
+  wentOut: 'It went out',
+  dragHint: 'Drag or zoom the photo',
 };

@@ -36,4 +36,7 @@ export const scanner: Messages['scanner'] = {
   stockSame: 'स्टॉक नहीं बदलेगा।',
   saveAndAddItems: 'सेव करके चीज़ें जोड़ें',
   saved: '{{amount}} फ़ोटो के साथ सेव हुआ',
+  cameIn: 'पैसे आए',
+  wentOut: 'पैसे गए',
+  dragHint: 'फ़ोटो खिसकाएँ या बड़ी करें',
 };

@@ -36,4 +36,7 @@ export const scanner: Messages['scanner'] = {
   stockSame: 'مال نہیں بدلے گا۔',
   saveAndAddItems: 'محفوظ کر کے چیزیں لکھیں',
   saved: '{{amount}} تصویر کے ساتھ محفوظ',
+  cameIn: 'رقم آئی',
+  wentOut: 'رقم گئی',
+  dragHint: 'تصویر کھسکائیں یا بڑی کریں',
 };

@@ -69,7 +69,7 @@ test("with the camera refused, a receipt from the gallery pays off a supplier's 
   await phone.tap('Scan bill', 'Take a photo');
   await phone.sees('Choose a photo from the gallery,');
   await phone.pickPhoto('Choose from gallery', await photograph(phone));
-  await phone.tap('Cash receipt…', 'Money out', 'Choose party');
+  await phone.tap('Cash receipt…', 'It went out', 'Choose party');
   await pickParty(phone, 'Madina');
   await phone.type('Amount', '2000');
   await phone.sees(

@@ -1,6 +1,6 @@
 import {cashOut} from '@dev/driver/cashbook';
 import {addParty} from '@dev/driver/parties';
-import {scanInvoice} from '@dev/driver/scanner';
+import {goOfflineWithoutPhotos, scanInvoice} from '@dev/driver/scanner';
 import {expect, test} from '@test/support/journey';
 
 test.beforeEach(async ({phone}) => {
@@ -47,4 +47,21 @@ test("a month's papers, or all of a supplier's, are shared under names that say 
   await expect
     .poll(shared)
     .toEqual([LAST_YEARS, '2026-12-31_Madina-Traders.jpg', LAST_YEARS]);
+});
+
+test('sharing a month asks before it leaves out a photo that has not arrived', async ({
+  phone,
+}) => {
+  await goOfflineWithoutPhotos(phone);
+  await scanInvoice(phone, {
+    supplier: 'Madina',
+    amount: '800',
+    date: '2025-12-20',
+  });
+  await phone.tap('Search', 'Documents', 'Share December 2025');
+  await phone.sees('1 photo is not on this phone yet');
+  await phone.tap('Share the rest');
+  await expect
+    .poll(() => phone.happenings())
+    .toMatchObject([{file: {name: '2025-12-20_Madina-Traders.jpg'}}]);
 });

@@ -1,5 +1,9 @@
 import {addDays, dayAt} from '@domain/days';
-import {photograph, scanInvoice} from '../../driver/scanner';
+import {
+  goOfflineWithoutPhotos,
+  photograph,
+  scanInvoice,
+} from '../../driver/scanner';
 import {LOGINS} from '../../logins';
 import {SHOP} from '../../sample/cast';
 import {paperBill} from '../../sample/paperBill';
@@ -30,7 +34,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('search-dates');
   await phone.tap(t('statements.thisMonth'), t('search.hasPhoto'));
   await draw('search-filtered');
-  await phone.type(t('search.box'), 'bilal sugar');
+  await phone.type(t('search.box'), 'sugar');
   await draw('search-no-match');
   await phone.tap(t('search.clearFilters'));
   await draw('search');
@@ -41,4 +45,13 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('documents-parties');
   await phone.tap('Madina…');
   await draw('documents-supplier');
+
+  await goOfflineWithoutPhotos(phone);
+  await scanInvoice(phone, {supplier: 'Punjab Dairy', amount: '4100'});
+  await phone.tap(t('home.search'), t('search.documents'));
+  await draw('documents-waiting');
+  await phone.front.getByText(t('photos.share')).first().click();
+  await draw('documents-share-rest');
+  await phone.tap(t('common.cancel'), 'Madina…');
+  await draw('photo-waiting');
 };

@@ -100,10 +100,9 @@ export function scanSchema(
   today: Day,
 ): z.ZodType<Scan, TypedScan> {
   const fields = z.object({
-    direction: z.preprocess(
-      () => kindOf(scan),
-      z.enum(SCAN_KINDS, problem('scanner.directionNeeded')),
-    ),
+    direction: z
+      .unknown()
+      .pipe(z.enum(SCAN_KINDS, problem('scanner.directionNeeded'))),
     partyId: movesBalance(scan)
       ? z.string(problem('scanner.partyNeeded'))
       : z.unknown(),
@@ -120,9 +119,11 @@ export function scanSchema(
         )
       : z.string().transform(() => ''),
   });
+  // A bill is not asked its direction: its kind of paper gives it.
+  const answers: z.input<typeof fields> = {...scan, direction: kindOf(scan)};
   return z
     .custom<TypedScan>()
-    .transform((typed): z.input<typeof fields> => typed)
+    .transform(() => answers)
     .pipe(fields)
     .transform(({direction: kind, amount, billNo, date, note}) => ({
       paper: scan.paper,

@@ -34,8 +34,8 @@ export function ScanFields({control, scan, party, wallets}: Props): ReactNode {
             name="direction"
             label={t('scanner.direction')}
             choices={[
-              {value: 'payment_in', label: t('cashbook.moneyIn')},
-              {value: 'payment_out', label: t('cashbook.moneyOut')},
+              {value: 'payment_in', label: t('scanner.cameIn')},
+              {value: 'payment_out', label: t('scanner.wentOut')},
             ]}
           />
           <ChoiceField

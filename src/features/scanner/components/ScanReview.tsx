@@ -71,6 +71,7 @@ export function ScanReview({storagePath, wallets, onRetake}: Props): ReactNode {
     <Screen
       fixed
       title={t(choosing ? 'home.scan' : `scanner.paper_${scan.paper}`)}
+      subtitle={t('scanner.dragHint')}
       actions={
         <PillButton
           icon={Camera}
@@ -87,7 +88,7 @@ export function ScanReview({storagePath, wallets, onRetake}: Props): ReactNode {
           />
         )
       }>
-      <View className="mx-5 mb-2 h-[28%] overflow-hidden rounded-2xl bg-ink">
+      <View className="mx-5 mb-2 h-1/3 overflow-hidden rounded-2xl bg-ink">
         {uri !== null && (
           <ZoomablePhoto key={storagePath} fillWidth uri={uri} />
         )}

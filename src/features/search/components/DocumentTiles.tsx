@@ -24,7 +24,7 @@ export function DocumentTiles({photos}: {photos: EntryPhoto[]}): ReactNode {
             photo={photo}
             name={format.parts(subject, figure, day)}>
             <View className="px-1.5 py-1.5">
-              <Text size="tag" numberOfLines={1}>
+              <Text size="tag" numberOfLines={2}>
                 {subject}
               </Text>
               <Text size="tab" tone="label">
