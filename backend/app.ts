@@ -49,6 +49,6 @@ export async function buildApp(
   memberRoutes(app, parts);
   desktopRoutes(app, parts);
   reportRoutes(app, parts);
-  pageRoutes(app, parts);
+  pageRoutes(app);
   return app;
 }

@@ -168,7 +168,7 @@ function bySpan(report: CashFlowReport, wording: Wording): Listing {
   };
 }
 
-export function inAndOutFigures(
+function inAndOutFigures(
   {moneyIn, moneyOut}: MoneyInAndOut,
   {t, format}: Wording,
 ): LeadFigure[] {

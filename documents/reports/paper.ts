@@ -37,9 +37,13 @@ function tableOf(
 
 export function reportFileName(
   shop: Shop,
-  {title, period: {from, to}}: ReportView,
+  {title, scope = '', period: {from, to}}: ReportView,
 ): string {
-  return pdfName(shop.name, title, from === to ? to : `${from} to ${to}`);
+  return pdfName(
+    shop.name,
+    `${title} ${scope}`,
+    from === to ? to : `${from} to ${to}`,
+  );
 }
 
 export function reportPaper(
@@ -61,6 +65,7 @@ export function reportPaper(
     {grow: chartBlock(chart, wording)},
   ]);
   const sections = [
+    view.scope ? text(view.scope, {size: 'heading', bold: true}) : null,
     view.figures.length > 0 && figureStrip(view.figures),
     view.empty && text(view.empty.title, {tone: 'muted', align: 'center'}),
     charts.length > 0 && beside(...charts),

@@ -79,6 +79,8 @@ export interface ReportView {
   period: Period;
   /** The period in words. */
   when: string;
+  /** What it was narrowed to, such as one wallet. */
+  scope?: string;
   figures: LeadFigure[];
   charts: Chart[];
   /** Made when asked for, since a glance at a report needs none of its thousands of rows. */

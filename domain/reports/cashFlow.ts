@@ -102,16 +102,19 @@ export interface MoveFilter extends Period {
   flow?: Flow;
 }
 
-/** What an entry adds to such a row. A transfer counts only for one of its wallets. */
-export function amountWithin(
+export function movesWithin(
   entry: Entry,
   {from, to, walletId, flow}: MoveFilter,
-): Paisa {
-  if (entry.date < from || entry.date > to) return 0;
-  const counted = walletMoves(entry).filter(
+): WalletMove[] {
+  if (entry.date < from || entry.date > to) return [];
+  return walletMoves(entry).filter(
     move =>
       (!walletId || move.walletId === walletId) &&
       (!flow || move.flow === flow),
   );
-  return sumOf(counted, move => move.amount);
+}
+
+/** What an entry adds to such a row. A transfer counts only for one of its wallets. */
+export function amountWithin(entry: Entry, filter: MoveFilter): Paisa {
+  return sumOf(movesWithin(entry, filter), move => move.amount);
 }

@@ -1,1 +1,47 @@
-export const desktop = {};
+export const desktop = {
+  linkTitle: 'Open your books on this computer',
+  linkBody:
+    'See every sale as it is written, and print statements and reports. No password is needed.',
+  step1: 'Open Jamabaki on your phone',
+  step2: 'Tap “{{more}}”, then “{{link}}”',
+  step3: 'Point the camera at this code',
+  linkRow: 'Link desktop',
+  code: 'QR code to link this computer',
+  codeRenews: 'The code renews itself',
+  cannotConnect: "Can't reach the server. Trying again…",
+  ended_signedOut: 'You signed out. The books are cleared from this computer.',
+  ended_unlinked:
+    'This computer is no longer linked, and the books are cleared from it.',
+  ended_idle:
+    'Nobody used this page for 12 hours, so the books were cleared from it.',
+  loading: 'Opening your books',
+  loadingBody:
+    'They stay only while this page is open, and are not saved on the computer.',
+  live: 'Connected',
+  notLive: 'Not connected',
+  offline:
+    'The connection is lost, so new entries may be missing. Trying again…',
+  readingAs: 'View only, as {{name}}',
+  signOut: 'Sign out',
+  logo: "The shop's logo",
+  overview: 'Overview',
+  bills: 'Bills',
+  entries: 'Entries',
+  change: 'Change',
+  written: 'Written',
+  noBills: 'No bills in this period',
+  writeOnPhone: 'What is written on the phone shows here by itself.',
+  onlyYours: 'Only the entries that the owner lets you see.',
+  notForYou: "This page isn't open to you",
+  searchEntries: 'Search name, bill number or item',
+  searchReport: 'Search this report',
+  rowsShown: '{{from}} to {{to}} of {{all}}',
+  previous: 'Previous',
+  next: 'Next',
+  exportCsv: 'Export CSV',
+  printOrSave: 'Print or save as PDF',
+  printBill: 'Print bill',
+  photo: 'Photo',
+  photos: 'Photos',
+  photoFailed: "The photo didn't load. Try again",
+};

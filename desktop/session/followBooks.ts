@@ -1,0 +1,71 @@
+import type {AxiosInstance} from 'axios';
+
+import {dayAt, type Day} from '@domain/days';
+import type {DesktopMe} from '@domain/desktopSessions';
+import {
+  ledgerOf,
+  noRecords,
+  putRecord,
+  type Ledger,
+  type RecordMaps,
+} from '@domain/ledger';
+import type {PullAnswer} from '@domain/sync';
+import {keepAsking, pause} from './api';
+import {useSession} from './store';
+
+function apply(records: RecordMaps, changes: PullAnswer['changes']): void {
+  for (const {table, record, superseded} of changes) {
+    if (superseded) continue;
+    if ('gone' in record) records[table].delete(record.id);
+    else putRecord(records, table, record);
+  }
+}
+
+/** A computer whose clock is behind must not hide the latest entries. */
+function todayIn({shop, entries}: Ledger): Day {
+  const byClock = dayAt(new Date(), shop.timeZone);
+  const latest = entries.at(-1)?.date ?? byClock;
+  return latest > byClock ? latest : byClock;
+}
+
+/**
+ * Pulls the books from their start, and then keeps them current. It returns when what it holds
+ * no longer counts: the member's permissions changed, or the server was restored from a backup.
+ */
+export async function followBooks(api: AxiosInstance): Promise<void> {
+  const pull = (since: number): Promise<PullAnswer> =>
+    keepAsking(() => api.get<PullAnswer>('sync/pull', {params: {since}}));
+  const termsOf = ({perms, epoch}: PullAnswer): string =>
+    JSON.stringify([perms, epoch]);
+
+  useSession.setState({stage: {name: 'loading', share: 0}});
+  const me = await keepAsking(() => api.get<DesktopMe>('me'));
+  const first = await pull(0);
+  const member = {...me.member, perms: first.perms};
+  const records = noRecords();
+  let shown: {ledger: Ledger; today: Day} | undefined;
+  let hasChanged = false;
+
+  for (
+    let page = first;
+    termsOf(page) === termsOf(first);
+    page = await pull(page.since)
+  ) {
+    apply(records, page.changes);
+    hasChanged ||= page.changes.length > 0;
+    if (page.more) {
+      if (!shown)
+        useSession.setState({
+          stage: {name: 'loading', share: page.since / page.latest},
+        });
+      continue;
+    }
+    if (!shown || hasChanged || shown.today !== todayIn(shown.ledger)) {
+      const ledger = ledgerOf(records);
+      shown = {ledger, today: todayIn(ledger)};
+      hasChanged = false;
+      useSession.setState({stage: {name: 'open', api, member, ...shown}});
+    }
+    await pause();
+  }
+}
