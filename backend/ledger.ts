@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 
 import {ledgerOf, noRecords, putRecord, type Ledger} from '@domain/ledger';
-import type {Change, Entry} from '@domain/records';
+import type {AnyRecord, Entry} from '@domain/records';
 import type {Parts} from './parts';
 import {openRecord} from './records';
 
@@ -33,7 +33,7 @@ export async function readLedger(
       .orderBy('revision')
       .execute();
     for (const {tableName, body} of rows) {
-      const record = openRecord<Change['record']>(vault, shopId, body);
+      const record = openRecord<AnyRecord>(vault, shopId, body);
       // An edit can take an entry out of what is wanted, and its earlier version must then go too.
       if (tableName === 'entries' && !isWanted(record as Entry))
         records.entries.delete(record.id);

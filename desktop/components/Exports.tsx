@@ -10,7 +10,13 @@ import {Icon} from './Icon';
 import {PaperButton} from './PaperButton';
 import {useSearch} from './SearchBox';
 
-export function Exports({view}: {view: ReportView}): ReactNode {
+export function Exports({
+  view,
+  quiet,
+}: {
+  view: ReportView;
+  quiet?: boolean;
+}): ReactNode {
   const books = useBooks();
   const {
     t,
@@ -30,6 +36,7 @@ export function Exports({view}: {view: ReportView}): ReactNode {
         {t('desktop.exportCsv')}
       </button>
       <PaperButton
+        quiet={quiet}
         label={t('reports.exportPdf')}
         make={logo => reportPaper(view, {shop, today, logo}, books)}
       />
@@ -66,5 +73,5 @@ export function ListExports({
     listings: () => [inFull(listing)],
     empty: null,
   };
-  return listing.count > 0 && <Exports view={view} />;
+  return listing.count > 0 && <Exports quiet view={view} />;
 }

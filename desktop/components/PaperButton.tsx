@@ -35,6 +35,8 @@ function PaperDialog({
       'text/html',
     );
     inside.document.documentElement.replaceWith(parsed.documentElement);
+    // A phone sets the paper's size itself. A browser may start on Letter, which is shorter.
+    inside.document.styleSheets[0].insertRule('@page { size: A4 }');
   }
 
   const print = (
@@ -46,10 +48,10 @@ function PaperDialog({
     </button>
   );
   return (
-    <Dialog title={paper.name} action={print} onClose={onClose}>
+    <Dialog title={t('desktop.preview')} action={print} onClose={onClose}>
       <iframe
         ref={frame}
-        title={paper.name}
+        title={t('desktop.preview')}
         src="page/paper.html"
         onLoad={fill}
       />
@@ -59,11 +61,13 @@ function PaperDialog({
 
 interface Props {
   label: string;
+  /** It is not the view's main action. */
+  quiet?: boolean;
   make(logo: string | null): Paper;
 }
 
 /** Shows a document's A4 pages, to print or to save as a PDF. */
-export function PaperButton({label, make}: Props): ReactNode {
+export function PaperButton({label, quiet, make}: Props): ReactNode {
   const t = useWords();
   const logo = useLogo();
   const [paper, setPaper] = useState<Paper | null>(null);
@@ -79,7 +83,7 @@ export function PaperButton({label, make}: Props): ReactNode {
 
   return (
     <>
-      <button className="primary" onClick={open}>
+      <button className={quiet ? undefined : 'primary'} onClick={open}>
         <Icon name="print" />
         {label}
       </button>

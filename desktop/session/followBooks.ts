@@ -9,15 +9,14 @@ import {
   type Ledger,
   type RecordMaps,
 } from '@domain/ledger';
-import type {PullAnswer} from '@domain/sync';
+import {isGone, type PullAnswer} from '@domain/sync';
 import {keepAsking, pause} from './api';
 import {useSession} from './store';
 
 function apply(records: RecordMaps, changes: PullAnswer['changes']): void {
-  for (const {table, record, superseded} of changes) {
-    if (superseded) continue;
-    if ('gone' in record) records[table].delete(record.id);
-    else putRecord(records, table, record);
+  for (const {table, record, current} of changes) {
+    if (isGone(record)) records[table].delete(record.id);
+    else if (current) putRecord(records, table, record);
   }
 }
 
@@ -33,14 +32,18 @@ function todayIn({shop, entries}: Ledger): Day {
  * no longer counts: the member's permissions changed, or the server was restored from a backup.
  */
 export async function followBooks(api: AxiosInstance): Promise<void> {
-  const pull = (since: number): Promise<PullAnswer> =>
-    keepAsking(() => api.get<PullAnswer>('sync/pull', {params: {since}}));
+  const pull = (last?: PullAnswer): Promise<PullAnswer> =>
+    keepAsking(() =>
+      api.get<PullAnswer>('sync/pull', {
+        params: {since: last?.since ?? 0, receipt: last?.receipt},
+      }),
+    );
   const termsOf = ({perms, epoch}: PullAnswer): string =>
     JSON.stringify([perms, epoch]);
 
   useSession.setState({stage: {name: 'loading', share: 0}});
   const me = await keepAsking(() => api.get<DesktopMe>('me'));
-  const first = await pull(0);
+  const first = await pull();
   const member = {...me.member, perms: first.perms};
   const records = noRecords();
   let shown: {ledger: Ledger; today: Day} | undefined;
@@ -49,7 +52,7 @@ export async function followBooks(api: AxiosInstance): Promise<void> {
   for (
     let page = first;
     termsOf(page) === termsOf(first);
-    page = await pull(page.since)
+    page = await pull(page)
   ) {
     apply(records, page.changes);
     hasChanged ||= page.changes.length > 0;

@@ -38,7 +38,7 @@ td:not(.wide, .end) {
 }
 
 .wide {
-  width: 100%;
+  width: 30%;
   min-width: 180px;
   white-space: normal;
   overflow-wrap: anywhere;

@@ -1,13 +1,14 @@
 /** `npm run screenshots [-- --only parties,home --languages en,ur --size 360x640]` */
 import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {chromium} from '@playwright/test';
+import {chromium, type Browser} from '@playwright/test';
 
 import {LANGUAGES} from '@domain/languages';
 import {chromiumOptions} from '../chromium';
 import {buildPreview, servePreview} from '../driver/builtPreview';
 import {ROOT} from '../expo';
 import {modulesIn} from '../modulesIn';
+import {tourDesktop} from './desktopTour';
 import {printPapers} from './papers';
 import {printReports} from './reportPapers';
 import {runTour} from './runTour';
@@ -24,19 +25,20 @@ const {values: options} = parseArgs({
 const isAskedFor = (name: string, list?: string): boolean =>
   list?.split(',').includes(name) ?? true;
 
-async function drawAll(): Promise<void> {
+const languages = LANGUAGES.filter(language =>
+  isAskedFor(language, options.languages),
+);
+
+async function drawPhone(browser: Browser): Promise<void> {
+  const tours = modulesIn<{tour: Tour}>(path.join(__dirname, 'tours')).filter(
+    ([name]) => isAskedFor(name, options.only),
+  );
+  if (tours.length === 0) return;
   await buildPreview();
   const preview = await servePreview();
-  const browser = await chromium.launch(chromiumOptions());
   const [width, height] = options.size.split('x').map(Number);
-  const languages = LANGUAGES.filter(language =>
-    isAskedFor(language, options.languages),
-  );
 
-  for (const [name, {tour}] of modulesIn<{tour: Tour}>(
-    path.join(__dirname, 'tours'),
-  )) {
-    if (!isAskedFor(name, options.only)) continue;
+  for (const [name, {tour}] of tours) {
     await Promise.all(
       languages.map(language =>
         runTour(tour, {
@@ -54,13 +56,30 @@ async function drawAll(): Promise<void> {
     );
     console.log(`Drew ${name}`);
   }
+  await preview.close();
+}
+
+async function drawDesktop(browser: Browser): Promise<void> {
+  for (const language of languages) {
+    await tourDesktop(browser, language, (view, page) =>
+      page.screenshot({
+        path: path.join(ROOT, 'screenshots/desktop', `${view}-${language}.png`),
+      }),
+    );
+  }
+  console.log('Drew desktop');
+}
+
+async function drawAll(): Promise<void> {
+  const browser = await chromium.launch(chromiumOptions());
+  await drawPhone(browser);
+  if (isAskedFor('desktop', options.only)) await drawDesktop(browser);
   if (isAskedFor('papers', options.only)) {
     await printPapers(browser, path.join(ROOT, 'screenshots'));
     await printReports(browser, path.join(ROOT, 'screenshots'), languages);
     console.log('Drew papers');
   }
   await browser.close();
-  await preview.close();
 }
 
 drawAll();

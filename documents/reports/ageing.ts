@@ -28,7 +28,7 @@ function debtors(
   type: PartyType,
   wording: Wording,
 ): Listing {
-  const {t, format} = wording;
+  const {t} = wording;
   const debts = report[type];
   const nameOf = namerOf(wording, debts.parties);
   const figures = (
@@ -43,6 +43,7 @@ function debtors(
   const ageNames = AGES.map(age => t(`paper.age${age}`));
   return {
     title: t(`reports.owed_${type}`),
+    isItemised: true,
     columns: [
       {head: t('common.name'), look: 'wide'},
       ...figureColumns(...ageNames, t('ledger.pastDue'), t('paper.total')),
@@ -53,19 +54,6 @@ function debtors(
         {text: nameOf(party)},
         ...figures(party.buckets, party.pastDue, party.balance),
       ],
-      summary: format.parts(
-        ...party.buckets.map(
-          (part, age) =>
-            part !== 0 &&
-            `${ageNames[age]}:\u00A0${format.amount(Math.abs(part))}`,
-        ),
-      ),
-      warning:
-        party.pastDue === 0
-          ? undefined
-          : t('ledger.amountPastDue', {
-              amount: format.money(Math.abs(party.pastDue)),
-            }),
       behind: {kind: 'party', id: party.id},
     })),
     total: [

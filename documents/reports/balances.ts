@@ -83,7 +83,7 @@ export function outstandingFigures(
   return SIDES.map(({side, tone}) => ({
     name: t(`ledger.${side}`),
     amount: format.money(report[side]),
-    tone,
+    tone: report[side] > 0 ? tone : undefined,
   }));
 }
 

@@ -101,13 +101,19 @@ export function byWallet(
   {period, wallets}: CashFlowReport,
   wording: Wording,
 ): Listing {
-  const {t, format} = wording;
+  const {t} = wording;
   return {
     title: t('reports.byWallet'),
-    namesFigure: true,
+    isItemised: true,
     columns: [
       {head: t('common.wallet'), look: 'wide'},
-      ...figureColumns(...WALLET_FIGURES.map(name => t(`cashbook.${name}`))),
+      ...figureColumns(
+        t('reports.opening'),
+        t('cashbook.moneyIn'),
+        t('cashbook.moneyOut'),
+        t('cashbook.transfers'),
+        t('reports.closing'),
+      ),
     ],
     rows: wallets.map(flow => ({
       key: flow.wallet.id,
@@ -115,12 +121,6 @@ export function byWallet(
         {text: flow.wallet.name},
         ...WALLET_FIGURES.map(name => moneyCell(wording, flow[name])),
       ],
-      summary: format.parts(
-        t('reports.openedAt', {amount: format.amount(flow.opening)}),
-        inAndOutWords(flow, wording),
-        flow.transfers !== 0 &&
-          t('reports.transferred', {amount: format.amount(flow.transfers)}),
-      ),
       behind: {kind: 'moves', filter: {...period, walletId: flow.wallet.id}},
     })),
     total: [

@@ -1,14 +1,20 @@
 import type {Day} from '@domain/days';
+import {sumOf} from '@domain/decimals';
+import {LIMITS} from '@domain/limits';
 import type {Shop} from '@domain/records';
-import {beside, gap, NOTHING, type Block} from '../layout/blocks';
+import {Refusal} from '@i18n/refusal';
+import {NOTHING, type Block} from '../layout/blocks';
 import type {Table} from '../layout/table';
 import {figure, text, type TextStyle} from '../layout/text';
 import {pagedHtml, type Paper} from '../pages';
 import {figureStrip} from '../parts';
 import {pdfName} from '../pdfName';
 import type {Wording} from '../wording';
-import {chartBlock} from './paperCharts';
+import {chartsBlock} from './paperCharts';
 import type {Cell, Listing, ReportView} from './view';
+
+/** No page holds more, so a longer report is refused before it is laid out. */
+const MOST_ROWS_IN_PAGE = 30;
 
 function tableOf(
   {title, columns, rows, total}: Listing,
@@ -60,18 +66,20 @@ export function reportPaper(
     note: t('paper.madeOn', {day: format.fullDay(today)}),
     subject: view.title,
   };
-  const charts = view.charts.flatMap((chart, at) => [
-    at > 0 && gap(16),
-    {grow: chartBlock(chart, wording)},
-  ]);
+  const listings = view.listings();
+  if (
+    sumOf(listings, listing => listing.rows.length) >
+    LIMITS.pagesInPdf * MOST_ROWS_IN_PAGE
+  )
+    throw new Refusal('statements.pdfTooLong');
   const sections = [
     view.scope ? text(view.scope, {size: 'heading', bold: true}) : null,
     view.figures.length > 0 && figureStrip(view.figures),
     view.empty && text(view.empty.title, {tone: 'muted', align: 'center'}),
-    charts.length > 0 && beside(...charts),
-    ...view
-      .listings()
-      .map(listing => listing.rows.length > 0 && tableOf(listing, wording)),
+    view.charts.length > 0 && chartsBlock(view.charts, wording),
+    ...listings.map(
+      listing => listing.rows.length > 0 && tableOf(listing, wording),
+    ),
   ];
   return {
     html: pagedHtml(heading, sections, wording),

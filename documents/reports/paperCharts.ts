@@ -1,7 +1,14 @@
 /** Charts for paper. Bars are SVG, since iOS prints no backgrounds. */
 import {directionOf} from '@domain/languages';
 import {html, type Html} from '../html';
-import {beside, framed, gap, stack, type Block} from '../layout/blocks';
+import {
+  beside,
+  framed,
+  gap,
+  stack,
+  tallest,
+  type Block,
+} from '../layout/blocks';
 import {aside, figure, label, text} from '../layout/text';
 import type {Wording} from '../wording';
 import type {Chart, RankChart, TimeChart, Tone} from './view';
@@ -86,13 +93,34 @@ function overTime(
   ];
 }
 
-export function chartBlock(chart: Chart, wording: Wording): Block {
-  return framed(
-    stack(
-      label(chart.title),
-      ...(chart.kind === 'ranks'
-        ? ranks(chart, wording)
-        : overTime(chart, wording)),
-    ),
+function chartBlock(chart: Chart, wording: Wording): Block {
+  return stack(
+    label(chart.title),
+    ...(chart.kind === 'ranks'
+      ? ranks(chart, wording)
+      : overTime(chart, wording)),
+  );
+}
+
+/** Side by side, in frames of one height. */
+export function chartsBlock(charts: Chart[], wording: Wording): Block {
+  const blocks = charts.map(chart => chartBlock(chart, wording));
+  const evened = (block: Block): Block => ({
+    width: block.width,
+    draw(width) {
+      const height = tallest(blocks.map(each => each.draw(width)));
+      return {
+        height,
+        html: html`<div style="min-height:${height}px">
+          ${block.draw(width).html}
+        </div>`,
+      };
+    },
+  });
+  return beside(
+    ...blocks.flatMap((block, at) => [
+      at > 0 && gap(16),
+      {grow: framed(evened(block))},
+    ]),
   );
 }

@@ -26,8 +26,6 @@ export interface ListingRow {
   behind: Behind | null;
   /** A phone has room for the first cell and the last. These words stand for those between. */
   summary?: string;
-  /** Shown beside the summary, in the colour of what is late. */
-  warning?: string;
   isVoid?: boolean;
 }
 
@@ -36,8 +34,8 @@ export interface Listing {
   columns: Column[];
   rows: ListingRow[];
   total?: Cell[];
-  /** The last cell is unclear without its column's head, so a phone shows that too. */
-  namesFigure?: boolean;
+  /** Its rows have no summary. A phone shows each of their amounts under its column's head. */
+  isItemised?: boolean;
 }
 
 export interface Bar {

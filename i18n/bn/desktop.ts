@@ -42,4 +42,5 @@ export const desktop: Messages['desktop'] = {
   photo: 'ছবি',
   photos: 'ছবি',
   photoFailed: 'ছবি আসেনি। আবার চেষ্টা করুন',
+  badDates: 'দুটি তারিখই পুরো লিখুন, আর সাল দেখে নিন',
 };

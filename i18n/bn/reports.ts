@@ -23,8 +23,6 @@ export const reports: Messages['reports'] = {
   otherOut: 'অন্যান্য খরচ',
   cameIn: 'এল {{amount}}',
   wentOut: 'গেল {{amount}}',
-  openedAt: 'শুরুতে {{amount}}',
-  transferred: 'ট্রান্সফার {{amount}}',
   noFlowTitle: 'এই সময়ে কোনো টাকা আসেনি, যায়ওনি',
   noFlowBody: 'আরও লম্বা সময় বেছে নিন। শোধ করা বিল আর লেনদেন এখানে নিজেই আসে।',
   showEarlier: 'আগের এন্ট্রি দেখুন',
@@ -43,4 +41,7 @@ export const reports: Messages['reports'] = {
   belowZero: 'শূন্যের নিচে, মূল্যে ধরা হয়নি',
   noStockTitle: 'এই দিনে কোনো স্টক ছিল না',
   exportPdf: 'PDF বানান',
+  opening: 'শুরুতে',
+  closing: 'শেষে',
+  dates: 'তারিখ',
 };

@@ -44,4 +44,5 @@ export const desktop = {
   photo: 'Photo',
   photos: 'Photos',
   photoFailed: "The photo didn't load. Try again",
+  badDates: 'Enter both dates in full, and check the year',
 };

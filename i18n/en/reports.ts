@@ -5,7 +5,7 @@ export const reports = {
   balances: 'Receivables and payables',
   last7Days: '7 days',
   last12Months: '12 months',
-  net: 'In less out',
+  net: 'Net cash flow',
   chart_day: 'Day by day',
   chart_month: 'Month by month',
   highest: 'Highest {{amount}}',
@@ -21,8 +21,6 @@ export const reports = {
   otherOut: 'Other money out',
   cameIn: 'In {{amount}}',
   wentOut: 'Out {{amount}}',
-  openedAt: 'Opening {{amount}}',
-  transferred: 'Transfers {{amount}}',
   noFlowTitle: 'No money came or went in this period',
   noFlowBody:
     'Choose a longer period. Paid bills and payments show here by themselves.',
@@ -42,4 +40,7 @@ export const reports = {
   belowZero: 'Below zero, and not valued',
   noStockTitle: 'Nothing in stock on this day',
   exportPdf: 'Export PDF',
+  opening: 'Opening',
+  closing: 'Closing',
+  dates: 'Dates',
 };

@@ -41,4 +41,5 @@ export const desktop: Messages['desktop'] = {
   photo: 'फ़ोटो',
   photos: 'फ़ोटो',
   photoFailed: 'फ़ोटो नहीं खुली। फिर कोशिश करें',
+  badDates: 'दोनों तारीख़ें पूरी लिखें, और साल जाँच लें',
 };

@@ -44,4 +44,5 @@ export const desktop: Messages['desktop'] = {
   photo: 'تصویر',
   photos: 'تصویریں',
   photoFailed: 'تصویر نہیں کھلی۔ دوبارہ کوشش کریں',
+  badDates: 'دونوں تاریخیں پوری لکھیں، اور سال دیکھ لیں',
 };

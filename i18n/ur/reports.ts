@@ -23,8 +23,6 @@ export const reports: Messages['reports'] = {
   otherOut: 'دیگر خرچ',
   cameIn: 'آئے {{amount}}',
   wentOut: 'گئے {{amount}}',
-  openedAt: 'شروع میں {{amount}}',
-  transferred: 'منتقلی {{amount}}',
   noFlowTitle: 'اس مدت میں کوئی رقم آئی نہ گئی',
   noFlowBody: 'لمبی مدت چنیں۔ ادا شدہ بل اور ادائیگیاں یہاں خود نظر آتی ہیں۔',
   showEarlier: 'پچھلے اندراج دکھائیں',
@@ -43,4 +41,7 @@ export const reports: Messages['reports'] = {
   belowZero: 'صفر سے کم، مالیت میں شامل نہیں',
   noStockTitle: 'اس دن کوئی مال نہیں تھا',
   exportPdf: 'PDF بنائیں',
+  opening: 'شروع میں',
+  closing: 'آخر میں',
+  dates: 'تاریخیں',
 };

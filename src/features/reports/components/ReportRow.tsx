@@ -2,12 +2,13 @@ import Send from 'lucide-react-native/icons/send';
 import type {ReactNode} from 'react';
 
 import type {Listing, ListingRow} from '@documents/reports/view';
-import {Badge} from '@/components/ui/Badge';
 import {RowGroup} from '@/components/ui/Card';
 import {FigureRow} from '@/components/ui/FigureRow';
 import {TextButton} from '@/components/ui/TextButton';
 import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
+import {View} from 'react-native';
+import {Text} from '@/components/ui/Text';
 
 interface Props {
   listing: Listing;
@@ -27,6 +28,20 @@ export function ReportRow({
   const last = row.cells.length - 1;
   const name = row.cells[0].text;
   const {amount = 0, tone} = row.cells[last];
+  const parts = row.cells.slice(0, last).flatMap((cell, at) =>
+    cell.amount ? (
+      <View key={at} accessible>
+        <Text size="tag" tone="muted">
+          {listing.columns[at].head}
+        </Text>
+        <Text size="label" tone={cell.tone}>
+          {cell.text}
+        </Text>
+      </View>
+    ) : (
+      []
+    ),
+  );
   return (
     <RowGroup>
       <FigureRow
@@ -35,11 +50,15 @@ export function ReportRow({
         figure={format.money(amount)}
         figureTone={tone}
         underFigure={
-          listing.namesFigure ? listing.columns[last].head : undefined
+          listing.isItemised ? listing.columns[last].head : undefined
         }
-        onPress={onOpen}>
-        {row.warning ? <Badge wash="late" text={row.warning} /> : null}
-      </FigureRow>
+        onPress={onOpen}
+      />
+      {listing.isItemised && parts.length > 0 && (
+        <View className="flex-row flex-wrap gap-x-5 gap-y-2 px-4 py-3">
+          {parts}
+        </View>
+      )}
       {onShareStatement && (
         <TextButton
           icon={Send}

@@ -1,0 +1,236 @@
+import axe from 'axe-core';
+
+import {printPdf} from '@dev/printPdf';
+import {tourDesktop} from '@dev/screenshots/desktopTour';
+import {expect, test} from '@test/support/desktopJourney';
+import {logoPng} from '@test/support/logoPng';
+import {pdfPages} from '@test/support/pdf';
+import {openShop} from '@test/support/shop';
+import {workedMonth} from '@test/support/workedMonth';
+import {save} from '@/data/save';
+
+/** Prints the document that the preview shows, and reads it. */
+async function printed({page}) {
+  const paper = page.frameLocator('iframe');
+  await paper.locator('.page').first().waitFor();
+  const html = await page.frames()[1].content();
+  return (await pdfPages(await printPdf(page.context().browser(), html))).join(
+    ' ',
+  );
+}
+
+async function upload(api) {
+  const form = new FormData();
+  form.append(
+    'file',
+    new Blob([logoPng(40, 30)], {type: 'image/png'}),
+    'photo.png',
+  );
+  return (await api.post('/files', form)).data.storagePath;
+}
+
+test("the page gives the worked month's figures, for both days", async ({
+  computer,
+  show,
+}) => {
+  await show(await workedMonth());
+  await computer.click('Reports');
+  await computer.pickDay('from', '2026-12-01');
+  await computer.pickDay('to', '2026-12-31');
+  await computer.sees(
+    'Money in Rs 9,823 Money out Rs 28,940',
+    'Cash 20,000 4,823 22,740 3,000 5,083',
+    'JazzCash 5,000 5,000 6,200 −3,000 800',
+  );
+  await computer.click('Stock valuation');
+  await computer.sees(
+    'Rs 12,078.44',
+    'Sugar 60 kg 147.41 8,844.44 Ghee 6 tin 539 3,234',
+  );
+  await computer.click('Receivables and payables');
+  await computer.sees(
+    'Receivable Rs 2,350 Payable Rs 18,715',
+    'Nasreen Customer · advance 2,775',
+  );
+  await computer.click('Credit ageing');
+  await computer.sees(
+    'Bilal 1,350 – 1,000 – 1,000 2,350',
+    'Madina Traders 11,600 4,340 – – 4,340 15,940',
+  );
+  await computer.pickDay('to', '2026-12-15');
+  await computer.sees(
+    'Bilal 1,350 3,000 – – 3,000 4,350',
+    'Madina Traders 21,600 – – – – 21,600',
+  );
+});
+
+test('a row of the cash flow opens the entries behind it', async ({
+  computer,
+  show,
+}) => {
+  await show(await workedMonth());
+  await computer.click('Reports');
+  await computer.pickDay('from', '2026-12-01');
+  await computer.click('Other money out');
+  await computer.sees('Electricity', 'Rent', 'Total – 21,200');
+});
+
+test("a party's timeline runs from the opening balance, past a void bill", async ({
+  computer,
+  show,
+}) => {
+  await show(await workedMonth());
+  await computer.click('Parties', 'Bilal');
+  await computer.sees(
+    'You got · Cash 2,000 −2,000 owes you · 2,350',
+    'Void 1,150 –',
+    'Opening balance 3,000 3,000 owes you · 3,000',
+  );
+});
+
+test("a statement prints under the shop's letterhead", async ({
+  computer,
+  show,
+}) => {
+  await show(await workedMonth());
+  await computer.click('Parties', 'Bilal', 'Statement PDF');
+  expect(await printed(computer)).toContain(
+    'You owe Noor General Store Rs 2,350',
+  );
+});
+
+test('a report exports to a PDF', async ({computer, show}) => {
+  await show(await workedMonth());
+  await computer.click('Reports', 'Stock valuation', 'Export PDF');
+  expect(await printed(computer)).toContain('Stock value Rs 12,078.44');
+});
+
+test('a bill is found by its party and an item on it', async ({
+  computer,
+  show,
+}) => {
+  await show(await workedMonth());
+  await computer.click('Bills');
+  await computer.search('nasreen GHEE');
+  await expect(computer.page.locator('tbody tr')).toHaveText([
+    /Nasreen.*2,225/,
+  ]);
+});
+
+test('a long list is paged, and exported whole', async ({computer, show}) => {
+  const shop = await openShop();
+  for (let at = 100; at < 160; at++) await shop.addParty(`Party ${at}`);
+  await show(shop);
+  await computer.click('Parties', 'Next');
+  await computer.sees('Party 159', '51 to 60 of 60');
+  expect((await computer.exportCsv()).match(/Party \d+/g)).toHaveLength(60);
+});
+
+test('in a CSV, names stay text, amounts stay numbers, and Urdu is marked as UTF-8', async ({
+  computer,
+  show,
+}) => {
+  const shop = await openShop();
+  for (const name of ['=1+1', '+Ali', '-Ali', '@Ali', 'بلال, "چھوٹا"'])
+    await shop.gave(await shop.addParty(name), 1250.5);
+  await shop.cashOut('Rent', 15_000);
+  await show(shop);
+  await computer.click('Parties');
+  expect((await computer.exportCsv()).split('\r\n')).toEqual([
+    '\uFEFF"Name","Phone number","Type","Past due","They owe you","You owe them"',
+    ...["'+Ali", "'-Ali", "'=1+1", "'@Ali", 'بلال, ""چھوٹا""'].map(name =>
+      expect.stringContaining(`"${name}","","Customer",`),
+    ),
+    '',
+  ]);
+  await computer.click('Reports');
+  await computer.pickDay('from', '2026-12-01');
+  expect(await computer.exportCsv()).toContain('"Other money out",-15000\r\n');
+});
+
+test('a name is never markup', async ({computer, show}) => {
+  const name = '<b>Ali</b> & <i>Sons</i>';
+  const shop = await openShop();
+  await shop.gave(await shop.addParty(name), 100);
+  await show(shop);
+  await computer.click('Parties', name, 'Statement PDF');
+  await computer.sees(`${name} owes you`);
+  expect(await printed(computer)).toContain(name);
+});
+
+test("a bill's photo and the shop's logo show", async ({computer, show}) => {
+  const shop = await openShop();
+  const bill = await shop.sell([['Tea', 1, 100]]);
+  const {api, owner, push} = await show(shop);
+  await save(shop.books, 'shops', {...owner.shop, logoUrl: await upload(api)});
+  await save(shop.books, 'attachments', {
+    id: shop.books.newId(),
+    entryId: bill.id,
+    storagePath: await upload(api),
+    kind: 'voucher',
+    takenAt: bill.createdAt,
+  });
+  await push();
+  await computer.click('Walk-in sale');
+  for (const name of ["The shop's logo", 'Photo'])
+    await expect(computer.page.getByRole('img', {name})).toHaveJSProperty(
+      'naturalWidth',
+      40,
+    );
+});
+
+test('dates that run backwards get a message and no figures', async ({
+  computer,
+  show,
+}) => {
+  await show(await workedMonth());
+  await computer.click('Reports');
+  await computer.pickDay('to', '2020-01-01');
+  await computer.sees("The last day can't be before the first");
+  await computer.doesNotSee('Rs');
+});
+
+test('a party can be found and opened with the keyboard alone', async ({
+  computer,
+  show,
+}) => {
+  await show(await workedMonth());
+  const {keyboard} = computer.page;
+  async function pressUntil(key, control) {
+    for (
+      let presses = 0;
+      presses < 30 && !(await control.evaluate(own => own.matches(':focus')));
+      presses++
+    )
+      await keyboard.press(key);
+  }
+  await pressUntil(
+    'Shift+Tab',
+    computer.page.getByRole('link', {name: 'Parties'}),
+  );
+  await keyboard.press('Enter');
+  await pressUntil('Tab', computer.page.getByRole('searchbox'));
+  await keyboard.type('nasreen');
+  await computer.doesNotSee('Bilal');
+  await keyboard.press('Tab');
+  await keyboard.press('Enter');
+  await computer.sees('Advance from Nasreen Rs 2,775');
+});
+
+for (const language of ['en', 'ur']) {
+  test(`axe finds nothing wrong with any view (${language})`, async ({
+    browser,
+  }) => {
+    const faults = [];
+    await tourDesktop(browser, language, async (view, page) => {
+      await page.evaluate(axe.source);
+      const {violations} = await page.evaluate(
+        `axe.run({iframes: false, resultTypes: ['violations']})`,
+      );
+      faults.push(
+        ...violations.map(({id, nodes}) => `${view}: ${id}: ${nodes[0].html}`),
+      );
+    });
+    expect(faults).toEqual([]);
+  });
+}
