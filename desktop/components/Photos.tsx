@@ -4,11 +4,11 @@ import type {Attachment} from '@domain/records';
 import {useBooks, usePicture} from '../books';
 import {Dialog} from './Dialog';
 
-function Photo({storagePath, takenAt}: Attachment): ReactNode {
+function Photo({storagePath, kind, takenAt}: Attachment): ReactNode {
   const {t, format} = useBooks();
   const {data: picture, isError, refetch} = usePicture(storagePath);
   const [isLarge, setLarge] = useState(false);
-  const name = format.parts(t('desktop.photo'), format.moment(takenAt));
+  const name = format.parts(t(`scanner.paper_${kind}`), format.moment(takenAt));
 
   if (isError)
     return (

@@ -65,7 +65,7 @@ export function LinkPage({nonce}: {nonce: string | null}): ReactNode {
             <li>
               {t('desktop.step2', {
                 more: t('tabs.more'),
-                link: t('desktop.linkRow'),
+                link: t('settings.linkDesktop'),
               })}
             </li>
             <li>{t('desktop.step3')}</li>

@@ -7,7 +7,6 @@ export const desktop: Messages['desktop'] = {
   step1: 'আপনার ফোনে জমাবাকি খুলুন',
   step2: '“{{more}}” চাপুন, তারপর “{{link}}”',
   step3: 'ক্যামেরা এই কোডের দিকে ধরুন',
-  linkRow: 'কম্পিউটার যুক্ত করুন',
   code: 'এই কম্পিউটার যুক্ত করার QR কোড',
   codeRenews: 'কোড নিজে থেকেই বদলায়',
   cannotConnect: 'সার্ভার পাওয়া যাচ্ছে না। আবার চেষ্টা চলছে…',
@@ -39,8 +38,8 @@ export const desktop: Messages['desktop'] = {
   exportCsv: 'CSV বানান',
   printOrSave: 'প্রিন্ট বা PDF সেভ করুন',
   printBill: 'বিল প্রিন্ট করুন',
-  photo: 'ছবি',
   photos: 'ছবি',
   photoFailed: 'ছবি আসেনি। আবার চেষ্টা করুন',
   badDates: 'দুটি তারিখই পুরো লিখুন, আর সাল দেখে নিন',
+  preview: 'প্রিন্টের আগে দেখুন',
 };

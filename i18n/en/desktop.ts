@@ -5,7 +5,6 @@ export const desktop = {
   step1: 'Open Jamabaki on your phone',
   step2: 'Tap “{{more}}”, then “{{link}}”',
   step3: 'Point the camera at this code',
-  linkRow: 'Link desktop',
   code: 'QR code to link this computer',
   codeRenews: 'The code renews itself',
   cannotConnect: "Can't reach the server. Trying again…",
@@ -41,8 +40,8 @@ export const desktop = {
   exportCsv: 'Export CSV',
   printOrSave: 'Print or save as PDF',
   printBill: 'Print bill',
-  photo: 'Photo',
   photos: 'Photos',
   photoFailed: "The photo didn't load. Try again",
   badDates: 'Enter both dates in full, and check the year',
+  preview: 'Print preview',
 };

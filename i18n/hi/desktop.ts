@@ -6,7 +6,6 @@ export const desktop: Messages['desktop'] = {
   step1: 'अपने फ़ोन पर जमाबाकी खोलें',
   step2: '“{{more}}” दबाएँ, फिर “{{link}}”',
   step3: 'कैमरा इस कोड के सामने करें',
-  linkRow: 'कंप्यूटर जोड़ें',
   code: 'इस कंप्यूटर को जोड़ने का QR कोड',
   codeRenews: 'कोड अपने आप बदलता रहता है',
   cannotConnect: 'सर्वर से संपर्क नहीं हो रहा। कोशिश जारी है…',
@@ -38,8 +37,8 @@ export const desktop: Messages['desktop'] = {
   exportCsv: 'CSV बनाएँ',
   printOrSave: 'प्रिंट या PDF सेव करें',
   printBill: 'बिल प्रिंट करें',
-  photo: 'फ़ोटो',
   photos: 'फ़ोटो',
   photoFailed: 'फ़ोटो नहीं खुली। फिर कोशिश करें',
   badDates: 'दोनों तारीख़ें पूरी लिखें, और साल जाँच लें',
+  preview: 'प्रिंट से पहले देखें',
 };

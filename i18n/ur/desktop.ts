@@ -7,7 +7,6 @@ export const desktop: Messages['desktop'] = {
   step1: 'اپنے فون پر جمع باقی کھولیں',
   step2: '”{{more}}“ دبائیں، پھر ”{{link}}“',
   step3: 'کیمرہ اس کوڈ کے سامنے کریں',
-  linkRow: 'کمپیوٹر جوڑیں',
   code: 'اس کمپیوٹر کو جوڑنے کا QR کوڈ',
   codeRenews: 'کوڈ خود بدلتا رہتا ہے',
   cannotConnect: 'سرور سے رابطہ نہیں ہو رہا۔ کوشش جاری ہے…',
@@ -41,8 +40,8 @@ export const desktop: Messages['desktop'] = {
   exportCsv: 'CSV بنائیں',
   printOrSave: 'پرنٹ یا PDF محفوظ کریں',
   printBill: 'بل پرنٹ کریں',
-  photo: 'تصویر',
   photos: 'تصویریں',
   photoFailed: 'تصویر نہیں کھلی۔ دوبارہ کوشش کریں',
   badDates: 'دونوں تاریخیں پوری لکھیں، اور سال دیکھ لیں',
+  preview: 'پرنٹ سے پہلے دیکھیں',
 };

@@ -162,6 +162,7 @@ test("a bill's photo and the shop's logo show", async ({computer, show}) => {
   const shop = await openShop();
   const bill = await shop.sell([['Tea', 1, 100]]);
   const {api, owner, push} = await show(shop);
+  shop.setClock(new Date().toISOString());
   await save(shop.books, 'shops', {...owner.shop, logoUrl: await upload(api)});
   await save(shop.books, 'attachments', {
     id: shop.books.newId(),
@@ -172,7 +173,7 @@ test("a bill's photo and the shop's logo show", async ({computer, show}) => {
   });
   await push();
   await computer.click('Walk-in sale');
-  for (const name of ["The shop's logo", 'Photo'])
+  for (const name of ["The shop's logo", 'Voucher'])
     await expect(computer.page.getByRole('img', {name})).toHaveJSProperty(
       'naturalWidth',
       40,
