@@ -52,7 +52,14 @@ export function reasonToRefuse(
       message: `This member may not make this change to ${change.table}`,
     };
 
-  if (change.table === 'entries' && change.record.date > tomorrow)
+  if (change.table !== 'entries') return null;
+  const current = batch.histories.standing(change.record.id);
+  if (
+    current?.table === 'entries' &&
+    current.record.kind !== change.record.kind
+  )
+    return {code: 'invalid', message: 'kind: an entry keeps its kind'};
+  if (change.record.date > tomorrow)
     return {
       code: 'future_date',
       message: `date: after tomorrow, which is ${tomorrow}`,

@@ -1,16 +1,33 @@
-import {randomUUID} from 'node:crypto';
+import {randomBytes} from 'node:crypto';
 
+import {LIMITS} from '@domain/limits';
+import type {Membership} from '@domain/members';
 import {createShop} from '@/api/account';
 import {createApi} from '@/api/client';
+import {openBooks} from '@/data/books';
+import {idMaker} from '@/data/ids';
+import {saveAll} from '@/data/save';
+import {pushBatch} from '@/data/sync/push';
+import {nodeServices} from '../localBooks';
 import {LOGINS} from '../logins';
 import type {DevServer} from '../server/devServer';
 import {SHOP} from './cast';
+import {addSampleStaff} from './sampleStaff';
+import {sampleTrade} from './trade';
 
+/** Writes the sample shop as its owner's first phone would, and pushes it. Signing in then restores it. */
 export async function addSampleShop(server: DevServer): Promise<void> {
   const {phone} = LOGINS.owner;
-  await createShop(createApi(server.url, await server.signIn(phone)), {
+  const api = createApi(server.url, await server.signIn(phone));
+  const me = await createShop(api, {
     ...SHOP,
-    id: randomUUID(),
+    id: idMaker(randomBytes)(),
     phone,
   });
+
+  const books = await openBooks(nodeServices(':memory:'), me as Membership);
+  await saveAll(books, sampleTrade(books));
+  while ((await pushBatch(books, api, LIMITS.opsInPush)) !== 'empty');
+  await books.db.destroy();
+  await addSampleStaff(api);
 }

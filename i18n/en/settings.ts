@@ -15,4 +15,8 @@ export const settings = {
   staff: 'Staff',
   linkDesktop: 'Link desktop',
   printer: 'Printer',
+  signOutUnsent_one:
+    '{{count}} change is not backed up yet. It stays locked on this phone, and is sent only when you sign in here with {{phone}} again.',
+  signOutUnsent_other:
+    '{{count}} changes are not backed up yet. They stay locked on this phone, and are sent only when you sign in here with {{phone}} again.',
 };

@@ -1,1 +1,75 @@
-export const sync = {};
+export const sync = {
+  backup: 'Backup',
+  backedUp: 'Backed up',
+  backedUpAgo: 'Backed up {{ago}}',
+  backUpNow: 'Back up now',
+  automatic: 'Each change is sent by itself when there is a signal.',
+  justNow: 'just now',
+  minutesAgo_one: '{{count}} minute ago',
+  minutesAgo_other: '{{count}} minutes ago',
+  hoursAgo_one: '{{count}} hour ago',
+  hoursAgo_other: '{{count}} hours ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
+  offline: 'Offline – you can keep working',
+  offlineWaiting_one: 'Offline – {{count}} change waiting',
+  offlineWaiting_other: 'Offline – {{count}} changes waiting',
+  offlineBody:
+    'No signal. Your work is safe on this phone, and is sent when the signal is back.',
+  pausedWaiting_one: 'Backup delayed – {{count}} change waiting',
+  pausedWaiting_other: 'Backup delayed – {{count}} changes waiting',
+  waiting_one: '{{count}} change waiting',
+  waiting_other: '{{count}} changes waiting',
+  photosWaiting_one: '{{count}} photo waiting',
+  photosWaiting_other: '{{count}} photos waiting',
+  toSend: '{{number}} to send',
+  failed: 'Something went wrong. Nothing is lost, and it will be tried again.',
+  newPhoneTitle: 'If you lose this phone',
+  newPhoneBody:
+    'Sign in with {{phone}} on another. Your entries, their history and your photos come back.',
+  lockedTitle: 'Kept locked',
+  lockedBody:
+    'Your books are encrypted on this phone, on their way, and in the backup.',
+  wrongDate: "This phone's date is wrong. Set it to {{day}}.",
+  needsALook: 'Needs a look',
+  refused_one: '{{count}} change needs a look',
+  refused_other: '{{count}} changes need a look',
+  refusedTitle: 'Not in the book',
+  refusedBody: 'What is listed here counts in no balance until it is sent.',
+  lost: 'The backup lost this. It comes back when the phone that wrote it connects, or when you retry.',
+  retryAll: 'Retry all',
+  redate_one: "Send {{count}} with today's date",
+  redate_other: "Send {{count}} with today's date",
+  photo: 'Photo',
+  discardTitle: 'Discard this change?',
+  discardBody: "It will not go into the book. This can't be undone.",
+  conflictNotice: 'Changed on two phones. See both.',
+  conflictTitle: 'Changed on two phones',
+  conflictBody:
+    "Neither phone knew of the other's change. The later one counts.",
+  conflictVoid:
+    "Neither phone knew of the other's change. A void entry stays void.",
+  counts: 'In the book',
+  setAside: 'Set aside',
+  useThis: 'Use this one instead',
+  stale: 'Last synced {{ago}}. Another phone may have taken a payment since.',
+  restoring: 'Bringing in your books',
+  restoringBody:
+    'Balances show once every entry is here. If this is interrupted, it carries on from where it stopped.',
+  restoreOffline: 'Waiting for a signal',
+  parked_one:
+    '{{count}} change on this phone is not backed up. Sign in with {{phone}} to send it.',
+  parked_other:
+    '{{count}} changes on this phone are not backed up. Sign in with {{phone}} to send them.',
+  removedTitle: 'You no longer work in this shop',
+  removedBody: 'Its books have been taken off this phone.',
+  removedUnsent_one:
+    '{{count}} change of yours was still waiting to be sent. Share it with the owner.',
+  removedUnsent_other:
+    '{{count}} changes of yours were still waiting to be sent. Share them with the owner.',
+  shareAsText: 'Share as text',
+  unsentHeading:
+    'These may be missing from the book of {{shop}}. Check before writing them in.',
+  finishTitle: 'Delete your unsent changes?',
+  finishBody: "Share them first, if you have not. They can't be brought back.",
+};

@@ -17,4 +17,8 @@ export const settings: Messages['settings'] = {
   staff: 'स्टाफ़',
   linkDesktop: 'कंप्यूटर से जोड़ें',
   printer: 'प्रिंटर',
+  signOutUnsent_one:
+    '{{count}} बदलाव का अभी बैकअप नहीं हुआ। यह इसी फ़ोन में बंद रहेगा, और तभी जाएगा जब आप यहाँ {{phone}} से फिर साइन इन करेंगे।',
+  signOutUnsent_other:
+    '{{count}} बदलावों का अभी बैकअप नहीं हुआ। ये इसी फ़ोन में बंद रहेंगे, और तभी जाएँगे जब आप यहाँ {{phone}} से फिर साइन इन करेंगे।',
 };

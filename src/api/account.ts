@@ -32,3 +32,7 @@ export function fetchMe(api: Api): Promise<Me> {
 export function createShop(api: Api, shop: Unsaved<Shop>): Promise<Me> {
   return answerOf(api.post<Me>('/shops', shop), meShape);
 }
+
+export async function endSession(api: Api): Promise<void> {
+  await api.delete('/auth/session');
+}

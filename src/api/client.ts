@@ -19,21 +19,26 @@ export class ApiError extends Refusal {
   }
 }
 
-export function createApi(serverUrl: string, token: string | null): Api {
+function errorFor(answer: unknown): ApiError {
+  const code = (answer as Partial<ErrorBody> | null | undefined)?.code;
+  return new ApiError(code && code in SERVER_MESSAGES ? code : 'unreachable');
+}
+
+/** The signal ends every request, under way or yet to come. */
+export function createApi(
+  serverUrl: string,
+  token: string | null,
+  signal?: AbortSignal,
+): Api {
   const api = axios.create({
     baseURL: serverUrl,
     timeout: TIMEOUT_MS,
+    signal,
     headers: token ? {Authorization: `Bearer ${token}`} : {},
   });
-  api.interceptors.response.use(
-    undefined,
-    (error: AxiosError<Partial<ErrorBody> | null>) => {
-      const code = error.response?.data?.code;
-      throw new ApiError(
-        code && code in SERVER_MESSAGES ? code : 'unreachable',
-      );
-    },
-  );
+  api.interceptors.response.use(undefined, (error: AxiosError) => {
+    throw errorFor(error.response?.data);
+  });
   return api;
 }
 
@@ -43,6 +48,6 @@ export async function answerOf<T>(
   shape: z.ZodType,
 ): Promise<T> {
   const {data} = await request;
-  if (!shape.safeParse(data).success) throw new ApiError('unreachable');
+  if (!shape.safeParse(data).success) throw errorFor(data);
   return data;
 }

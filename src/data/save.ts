@@ -1,5 +1,7 @@
+import {stampAfter} from '@domain/conflicts';
 import {groupBy} from '@domain/groupBy';
 import type {
+  AnyRecord,
   Change,
   Entry,
   Records,
@@ -15,10 +17,10 @@ import type {Books} from './books';
 import {readRecord, readRecords} from './records';
 import {inBatches} from './sql';
 import {storeRecords} from './store/storeRecords';
+import {queuePhotos} from './sync/photoJobs';
+import {takeReopened} from './sync/reopened';
 import type {Db} from './tables';
 import {keepVersions} from './versions';
-
-type AnyRecord = Records[Table];
 
 async function readCurrent(
   tx: Db,
@@ -53,27 +55,23 @@ async function settleEntry(
 }
 
 function stamp(books: Books, current?: Stamp): Stamp {
-  // A version is always later than the one before it, even if the clock was set back.
-  const earliest = current ? Date.parse(current.updatedAt) + 1 : 0;
+  const now = books.now().toISOString();
   return {
-    updatedAt: new Date(
-      Math.max(books.now().getTime(), earliest),
-    ).toISOString(),
+    updatedAt: current ? stampAfter(current.updatedAt, now) : now,
     createdBy: current?.createdBy ?? books.memberId,
     updatedBy: books.memberId,
     versionId: books.newId(),
   };
 }
 
-/** The record's next version, or null if nothing in it has changed. */
-async function nextVersion(
+/** A record's fields as they will be saved. */
+async function checked(
   tx: Db,
   books: Books,
   change: UnsavedChange,
   current?: AnyRecord,
-): Promise<Change | null> {
-  const schema = RECORD_SCHEMAS[change.table];
-  const fields = schema.parse(
+): Promise<UnsavedChange['record']> {
+  return RECORD_SCHEMAS[change.table].parse(
     change.table === 'entries'
       ? await settleEntry(
           tx,
@@ -83,15 +81,18 @@ async function nextVersion(
         )
       : change.record,
   );
-  if (
-    current &&
-    JSON.stringify(schema.parse(current)) === JSON.stringify(fields)
-  )
-    return null;
-  return {
-    table: change.table,
-    record: {...fields, ...stamp(books, current)},
-  } as Change;
+}
+
+function isUnchanged(
+  table: Table,
+  fields: UnsavedChange['record'],
+  current?: AnyRecord,
+): boolean {
+  return (
+    current !== undefined &&
+    JSON.stringify(RECORD_SCHEMAS[table].parse(current)) ===
+      JSON.stringify(fields)
+  );
 }
 
 /**
@@ -104,15 +105,17 @@ export async function saveAll(
 ): Promise<void> {
   await books.db.transaction().execute(async tx => {
     const current = await readCurrent(tx, changes);
+    const reopened = await takeReopened(tx, [...current.values()]);
     const saved: Change[] = [];
     for (const change of changes) {
-      const version = await nextVersion(
-        tx,
-        books,
-        change,
-        current.get(change.record.id),
-      );
-      if (version) saved.push(version);
+      const {table} = change;
+      const before = current.get(change.record.id);
+      const fields = await checked(tx, books, change, before);
+      if (reopened.has(fields.id) || !isUnchanged(table, fields, before))
+        saved.push({
+          table,
+          record: {...fields, ...stamp(books, before)},
+        } as Change);
     }
 
     await storeRecords(tx, saved, books.timeZone);
@@ -125,9 +128,12 @@ export async function saveAll(
       tableName: table,
       recordId: record.id,
       baseUpdatedAt: current.get(record.id)?.updatedAt ?? null,
+      baseVersionId: current.get(record.id)?.versionId ?? null,
+      ...reopened.get(record.id),
       payload: JSON.stringify(record),
     }));
     await inBatches(ops, batch => tx.insertInto('outbox').values(batch));
+    await queuePhotos(tx, 'upload', saved);
   });
   books.saveListeners.forEach(listener => listener());
 }

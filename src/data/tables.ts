@@ -4,12 +4,23 @@ import type {Day, Instant} from '@domain/days';
 import type {Paisa} from '@domain/money';
 import type {Entry, Party, Table} from '@domain/records';
 import type {Stock, StockMove} from '@domain/stock';
+import type {RefusalCode} from '@domain/sync';
 import type {WalletMove} from '@domain/wallets';
 
 /** `body` is the whole record as JSON. Other columns repeat the parts that queries need. */
 interface RecordRow {
   id: string;
   body: string;
+}
+
+/** One change to one record. `id` is the version's, and `payload` is the record as JSON. */
+export interface OpRow {
+  id: string;
+  tableName: Table;
+  recordId: string;
+  baseUpdatedAt: Instant | null;
+  baseVersionId: string | null;
+  payload: string;
 }
 
 export interface BookTables {
@@ -55,14 +66,29 @@ export interface BookTables {
     superseded: 0 | 1;
     body: string;
   };
-  outbox: {
+  outbox: OpRow & {
     seq: Generated<number>;
-    id: string;
-    tableName: Table;
-    recordId: string;
-    baseUpdatedAt: Instant | null;
-    payload: string;
+    /** The server took it once, and has since been restored from a backup. */
+    resent: Generated<0 | 1>;
+  };
+  /** Kept in case the server is restored from a backup. `sentAt` is by the server's clock. */
+  sentOps: OpRow & {seq: number; sentAt: Instant};
+  refusedOps: OpRow & {
+    /** Its place in the outbox, if it had one. */
+    seq: number | null;
+    resent: Generated<0 | 1>;
+    /** "lost" is for a version that this phone had pulled, and that a restored server no longer has. */
+    code: RefusalCode | 'lost';
+    /** While it is in the books to be edited: the record to put back, as JSON. */
+    displaced: string | null;
+  };
+  /** What is still to be done with each photo's file. */
+  photoJobs: {
+    storagePath: string;
+    job: 'upload' | 'download' | 'remove';
     tries: Generated<number>;
+    /** In milliseconds, by the phone's clock. */
+    dueAt: Generated<number>;
   };
   keptValues: {key: string; value: string};
 

@@ -1,5 +1,5 @@
 import type {Stamp} from '@domain/records';
-import {inBatches} from './sql';
+import {anyOf, inBatches} from './sql';
 import type {Db} from './tables';
 
 export interface Version<R> {
@@ -20,6 +20,33 @@ export async function keepVersions(
     body: JSON.stringify(record),
   }));
   await inBatches(rows, batch => tx.replaceInto('versions').values(batch));
+}
+
+export async function markSuperseded(
+  tx: Db,
+  recordId: string,
+  versionId: string,
+): Promise<void> {
+  await tx
+    .updateTable('versions')
+    .set({superseded: 1})
+    .where('recordId', '=', recordId)
+    .where('versionId', '=', versionId)
+    .execute();
+}
+
+/** Those of the records that two phones changed at once. */
+export async function readConflicted(
+  db: Db,
+  recordIds: string[],
+): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('versions')
+    .select('recordId')
+    .where('recordId', 'in', anyOf(recordIds))
+    .where('superseded', '=', 1)
+    .execute();
+  return new Set(rows.map(row => row.recordId));
 }
 
 /** Every version of a record, oldest first. */

@@ -39,6 +39,8 @@ export type RouteParams = {
   SignIn: undefined;
   Code: {phone: string};
   ShopSetup: undefined;
+  Restore: undefined;
+  Removed: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Party: {partyId: string};

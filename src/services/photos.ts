@@ -22,4 +22,10 @@ export interface PhotoFiles {
   /** What an `Image` can show. Null if the file is not on this phone. */
   uriOf(storagePath: string): Promise<string | null>;
   readBase64(storagePath: string): Promise<string | null>;
+  /** A multipart form that holds the file, under its name. Null if the file is not on this phone. */
+  formWith(storagePath: string): Promise<FormData | null>;
+  /** Writes the whole file or none of it. */
+  write(storagePath: string, content: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Does nothing if the file is not there. */
+  remove(storagePath: string): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import {mediaTypeOf} from '@domain/images';
 import type {Camera, PhotoFiles} from '@/services/photos';
 import {useSwitches} from '../switches';
 
@@ -53,13 +54,28 @@ async function dataUriOf(storagePath: string): Promise<string | null> {
   return String(reader.result);
 }
 
+async function store(storagePath: string, photo: Blob): Promise<void> {
+  const folder = await caches.open('photos');
+  await folder.put(`/photos/${storagePath}`, new Response(photo));
+}
+
 /** Photos live in the browser's cache storage. */
 export const photoFiles: PhotoFiles = {
-  async keep(uri, storagePath) {
-    const folder = await caches.open('photos');
-    await folder.put(`/photos/${storagePath}`, new Response(await blobAt(uri)));
-  },
+  keep: async (uri, storagePath) => store(storagePath, await blobAt(uri)),
   uriOf: dataUriOf,
   readBase64: async storagePath =>
     (await dataUriOf(storagePath))?.split(',')[1] ?? null,
+  async formWith(storagePath) {
+    const stored = await caches.match(`/photos/${storagePath}`);
+    if (!stored) return null;
+    const form = new FormData();
+    form.append('file', await stored.blob(), storagePath);
+    return form;
+  },
+  write: (storagePath, content) =>
+    store(storagePath, new Blob([content], {type: mediaTypeOf(storagePath)})),
+  async remove(storagePath) {
+    const folder = await caches.open('photos');
+    await folder.delete(`/photos/${storagePath}`);
+  },
 };

@@ -3,6 +3,7 @@ import {useContext, type PropsWithChildren, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {SyncBanner} from '../sync/SyncBanner';
 import {Header, type HeaderProps} from './Header';
 import {Pending, type LoadedProps} from './Loaded';
 
@@ -33,6 +34,7 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={{flex: 1}}>
       <View className="flex-1 bg-ground" style={{paddingTop: insets.top}}>
+        <SyncBanner />
         {title !== undefined && <Header title={title} {...header} />}
         {fixed ? (
           <View className="flex-1">{children}</View>

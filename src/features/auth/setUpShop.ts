@@ -2,11 +2,11 @@ import type {Paisa} from '@domain/money';
 import type {Shop, Unsaved} from '@domain/records';
 import {createShop, fetchMe} from '@/api/account';
 import {ApiError, type Api} from '@/api/client';
-import {newWallet} from '@/data/blanks';
 import {openBooks, type BookServices} from '@/data/books';
+import {firstWallet} from '@/data/firstWallet';
 import {idMaker} from '@/data/ids';
 import {saveAll} from '@/data/save';
-import {listWallets} from '@/data/wallets';
+import {changeSyncState} from '@/data/sync/state';
 import {useSession} from '@/store/session';
 
 interface Setup {
@@ -35,14 +35,12 @@ export async function setUpShop(
   if (me.member && me.shop.id === id) {
     const books = await openBooks(services, me);
     try {
-      const [earlierTry] = await listWallets(books);
       await saveAll(books, [
         {table: 'shops', record: {...details, id}},
-        {
-          table: 'wallets',
-          record: newWallet(books, {...earlierTry, ...cash, kind: 'cash'}),
-        },
+        {table: 'wallets', record: firstWallet(books, cash)},
       ]);
+      // A new shop has nothing to restore.
+      await changeSyncState(books.db, {isWhole: true});
     } finally {
       await books.db.destroy();
     }

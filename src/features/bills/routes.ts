@@ -1,5 +1,6 @@
 import {AS_SHEET, type Routes} from '@/navigation/routes';
 import {BillEditorScreen} from './screens/BillEditorScreen';
+import {ConflictScreen} from './screens/ConflictScreen';
 import {EntryScreen} from './screens/EntryScreen';
 import {WalkInSheet} from './screens/WalkInSheet';
 
@@ -7,4 +8,5 @@ export const billRoutes: Routes = {
   BillEditor: {component: BillEditorScreen},
   WalkInSale: {component: WalkInSheet, options: AS_SHEET},
   Entry: {component: EntryScreen},
+  Conflict: {component: ConflictScreen},
 };

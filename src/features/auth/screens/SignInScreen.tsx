@@ -24,6 +24,7 @@ import {useLanguage, useWords} from '@/hooks/useWords';
 import type {ScreenProps} from '@/navigation/routes';
 import {useSettings} from '@/store/settings';
 import {CountrySheet} from '../components/CountrySheet';
+import {UnsentNotices} from '../components/UnsentNotices';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactNode {
   const t = useWords();
@@ -70,6 +71,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactNode {
           onChange={chosen => useSettings.setState({language: chosen})}
         />
       </View>
+      <UnsentNotices />
       <PhoneField
         control={control}
         name="phone"

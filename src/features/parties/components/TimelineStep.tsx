@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {isBill} from '@domain/entries';
 import type {Paisa} from '@domain/money';
 import {entryMeans, entryTitle} from '@i18n/describe';
+import {ConflictNotice} from '@/components/sync/ConflictNotice';
 import {RowGroup} from '@/components/ui/Card';
 import {FigureRow, type FigureRowProps} from '@/components/ui/FigureRow';
 import type {TimelineRow} from '@/data/timeline';
@@ -18,7 +19,7 @@ function dotOf(effect: Paisa): string {
 
 /** One row of a party's timeline, with the balance that it left. */
 export function TimelineStep({
-  row: {entry, date, effect, balance},
+  row: {entry, date, effect, balance, hasConflict},
 }: {
   row: TimelineRow;
 }): ReactNode {
@@ -68,10 +69,11 @@ export function TimelineStep({
         <View className="absolute h-full w-0.5 bg-border" />
         <View className={`h-2.5 w-2.5 rounded-full ${dotOf(effect)}`} />
       </View>
-      <View className="flex-1 py-1.5">
+      <View className="flex-1 gap-1.5 py-1.5">
         <RowGroup>
           <FigureRow {...describe()} />
         </RowGroup>
+        {entry && hasConflict && <ConflictNotice entryId={entry.id} />}
       </View>
     </View>
   );

@@ -11,37 +11,27 @@ import {useState, type ReactNode} from 'react';
 import {LANGUAGE_NAMES} from '@domain/languages';
 import {ShopLogo} from '@/components/photos/ShopLogo';
 import {LeaveShopRow} from '@/components/staff/LeaveShopRow';
+import {useBackupSummary} from '@/components/sync/useBackupSummary';
 import {RowGroup} from '@/components/ui/Card';
 import {FigureRow} from '@/components/ui/FigureRow';
 import {LanguageSheet} from '@/components/ui/LanguageSheet';
 import {MenuRow} from '@/components/ui/MenuRow';
 import {Screen} from '@/components/ui/Screen';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
-import {useServices} from '@/hooks/useServices';
-import {useTask} from '@/hooks/useTask';
+import {useSignOut} from '@/hooks/useSignOut';
 import {useLanguage, useWords} from '@/hooks/useWords';
-import {ask} from '@/store/dialog';
-import {signOut} from '@/store/session';
 import {useSettings} from '@/store/settings';
 
 export function MoreScreen(): ReactNode {
   const t = useWords();
   const can = useCan();
+  const backup = useBackupSummary();
   const language = useLanguage();
-  const {token} = useServices();
   const {navigate} = useNavigation();
   const {shop, member, format} = useOpenShop();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
   const phone = format.phone(member.phone);
-
-  const signingOut = useTask(async () => {
-    const sure = await ask({
-      title: t('settings.signOutTitle'),
-      message: t('settings.signOutBody', {phone}),
-      yes: t('settings.signOut'),
-    });
-    if (sure) await signOut(token);
-  });
+  const signingOut = useSignOut();
 
   return (
     <Screen root title={t('tabs.more')}>
@@ -67,6 +57,12 @@ export function MoreScreen(): ReactNode {
         )}
       </RowGroup>
       <RowGroup>
+        <MenuRow
+          icon={backup.icon}
+          label={t('sync.backup')}
+          detail={backup.sentence}
+          onPress={() => navigate('Backup')}
+        />
         <MenuRow
           icon={Monitor}
           label={t('settings.linkDesktop')}

@@ -9,6 +9,7 @@ import {
   USUAL_PERIOD,
   type PeriodChoice,
 } from '@domain/statementPeriods';
+import {StaleBooksNotice} from '@/components/sync/StaleBooksNotice';
 import {LanguageSheet} from '@/components/ui/LanguageSheet';
 import {PillButton} from '@/components/ui/PillButton';
 import {LoadedScreen, Screen} from '@/components/ui/Screen';
@@ -63,7 +64,10 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
   });
 
   const picker = (
-    <PeriodPicker choice={choice} period={period} onChange={setChoice} />
+    <>
+      <StaleBooksNotice />
+      <PeriodPicker choice={choice} period={period} onChange={setChoice} />
+    </>
   );
   return (
     <Screen

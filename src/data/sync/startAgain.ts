@@ -1,0 +1,97 @@
+/** The two reasons for a phone to drop what it has pulled and pull from 0. Neither touches an unsent change. */
+import {sql} from 'kysely';
+
+import type {Member} from '@domain/members';
+import {TABLES} from '@domain/records';
+import type {Books} from '../books';
+import type {BookTables, Db} from '../tables';
+import {OP_COLUMNS, showOutbox} from './outbox';
+import {forgetAttachments} from './photoJobs';
+import {putAwayReopened} from './reopened';
+import {changeSyncState} from './state';
+
+/** Every record but the shop's own, their history, and all that is derived from them. */
+export const PULLED_TABLES = [
+  'wallets',
+  'parties',
+  'items',
+  'entries',
+  'attachments',
+  'versions',
+  'partyTotals',
+  'walletTotals',
+  'walletDays',
+  'stockMoves',
+  'stockDays',
+  'stockTotals',
+] as const satisfies (keyof BookTables)[];
+
+async function dropPulled(tx: Db, timeZone: string): Promise<void> {
+  for (const table of PULLED_TABLES) await tx.deleteFrom(table).execute();
+  await showOutbox(tx, timeZone);
+  await changeSyncState(tx, {since: 0, isWhole: false});
+}
+
+export async function startAgainWithNewSight(
+  tx: Db,
+  {timeZone}: Books,
+): Promise<void> {
+  await putAwayReopened(tx, timeZone);
+  await forgetAttachments(tx);
+  await dropPulled(tx, timeZone);
+}
+
+async function requeueSent(tx: Db): Promise<void> {
+  // The server lowered a future stamp when it first took the op. Lowered again now, it would beat every edit since.
+  await sql`
+    update sentOps set payload = json_set(payload, '$.updatedAt', sentAt) where payload ->> 'updatedAt' > sentAt
+  `.execute(tx);
+  await tx
+    .insertInto('outbox')
+    .columns([...OP_COLUMNS, 'resent'])
+    .expression(
+      tx.selectFrom('sentOps').select([...OP_COLUMNS, sql.lit(1).as('resent')]),
+    )
+    .execute();
+  await tx.deleteFrom('sentOps').execute();
+}
+
+/**
+ * The phone that wrote a record may never come back, which would make this copy the last.
+ * So each counts as lost until it is pulled again. A clerk's copies of others' records may lack figures, and are left out.
+ */
+async function presumeLost(
+  tx: Db,
+  memberId: string,
+  role: Member['role'],
+): Promise<void> {
+  for (const table of TABLES) {
+    await sql`
+      insert or ignore into refusedOps (id, tableName, recordId, payload, code)
+      select body ->> 'versionId', ${table}, id, body, 'lost' from ${sql.table(table)}
+      where (${role} = 'owner' or body ->> 'updatedBy' = ${memberId})
+        and body ->> 'versionId' not in (select id from outbox)
+    `.execute(tx);
+  }
+}
+
+/** Strikes off each lost version that has been pulled again, or has a later one. */
+export async function strikeOffFound(tx: Db): Promise<void> {
+  await sql`
+    delete from refusedOps where code = 'lost' and exists (
+      select 1 from versions where versions.recordId = refusedOps.recordId
+        and (versionId = refusedOps.id or updatedAt >= payload ->> 'updatedAt')
+    )
+  `.execute(tx);
+}
+
+export async function startAgainAfterServerRestore(
+  tx: Db,
+  {timeZone, memberId}: Books,
+  role: Member['role'],
+): Promise<void> {
+  await putAwayReopened(tx, timeZone);
+  await requeueSent(tx);
+  await presumeLost(tx, memberId, role);
+  await dropPulled(tx, timeZone);
+}
