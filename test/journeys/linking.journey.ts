@@ -64,10 +64,10 @@ test('a link that lost its signal can be tried again', async ({
   server,
 }) => {
   await scan(phone, (await newComputer(server)).nonce);
-  await phone.page.context().setOffline(true);
+  await phone.set({airplane: true});
   await phone.tap('Link');
   await phone.sees("Can't connect, try again");
-  await phone.page.context().setOffline(false);
+  await phone.set({airplane: false});
   await phone.tap('Try again', 'Link');
   await phone.sees('Desktop linked');
 });

@@ -51,7 +51,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await phone.tap(t('linking.revoke'));
   await draw('link-revoke');
   await phone.tap(t('common.cancel'));
-  await phone.page.context().setOffline(true);
+  await phone.set({airplane: true});
   await phone.sees(t('staff.offlineTitle'));
   await draw('link-offline');
 };

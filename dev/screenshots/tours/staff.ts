@@ -53,7 +53,7 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await phone.tap(t('settings.signOut'));
   await draw('staff-phone-sign-out');
   await phone.tap(t('common.cancel'), t('common.back'));
-  await phone.page.context().setOffline(true);
+  await phone.set({airplane: true});
   await phone.sees(t('staff.offlineTitle'));
   await draw('staff-offline');
 };

@@ -1,23 +1,25 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
 import {removeMember} from '@/api/staff';
+import {countUnsent} from '@/data/sync/status';
 import {useApi} from '@/hooks/useApi';
 import {useOpenShop} from '@/hooks/useBooks';
+import {useServices} from '@/hooks/useServices';
+import {useSyncStatus} from '@/hooks/useSync';
 import {useTask, type Task} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import {ask} from '@/store/dialog';
+import {endMembership} from '@/store/session';
 import {Notice} from '../ui/Notice';
 
 export function useLeaveShop(): Task<[]> {
   const t = useWords();
   const api = useApi();
-  const {books, shop, member} = useOpenShop();
+  const {token} = useServices();
+  const {shop, member} = useOpenShop();
+  const count = useSyncStatus(countUnsent);
 
   return useTask(async () => {
-    const {count} = await books.db
-      .selectFrom('outbox')
-      .select(({fn}) => fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow();
     const sure = await ask({
       title: t('staff.leaveTitle', {shop: shop.name}),
       message: t('staff.leaveBody'),
@@ -31,6 +33,8 @@ export function useLeaveShop(): Task<[]> {
       yes: t('staff.leaveIt'),
       danger: true,
     });
-    if (sure) await removeMember(api, member.id);
+    if (!sure) return;
+    await removeMember(api, member.id);
+    await endMembership(token);
   });
 }
