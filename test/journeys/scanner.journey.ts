@@ -2,8 +2,15 @@ import {fillBill, pickParty, saveBill, writeBill} from '@dev/driver/bills';
 import {cashOut} from '@dev/driver/cashbook';
 import {addItem} from '@dev/driver/items';
 import {addParty} from '@dev/driver/parties';
-import {fillInvoice, photograph, startScan} from '@dev/driver/scanner';
+import {
+  fillInvoice,
+  photograph,
+  scanInvoice,
+  startScan,
+} from '@dev/driver/scanner';
+import {PAPER_BILL_SIZE} from '@dev/sample/paperBill';
 import {expect, test} from '@test/support/journey';
+import {newNumber} from '@test/support/numbers';
 
 async function addSupplier(phone, name, opening = '') {
   await addParty(phone, {name, type: 'supplier', opening});
@@ -113,4 +120,25 @@ test('a photo added to an entry opens full-screen, and a double tap enlarges it'
   await expect
     .poll(async () => (await photo.boundingBox()).width)
     .toBeGreaterThan(2 * width);
+});
+
+test("a bill photographed with no signal shows on the owner's second phone once there is one", async ({
+  newPhone,
+}) => {
+  const number = newNumber();
+  const first = await newPhone();
+  await first.signIn(number);
+  await first.setUpShop('Noor General Store');
+  await first.set({airplane: true});
+  await addSupplier(first, 'Madina');
+  await scanInvoice(first, {supplier: 'Madina', amount: '2900'});
+  await first.set({airplane: false});
+  await first.sees('Backed up');
+
+  const second = await newPhone();
+  await second.signIn(number);
+  await second.tap('Madina…', 'Open photo 1');
+  await expect(
+    second.front.getByLabel('Photo of the paper').locator('img'),
+  ).toHaveJSProperty('naturalWidth', PAPER_BILL_SIZE.width);
 });
