@@ -53,3 +53,15 @@ export async function listDocuments(books: Books): Promise<EntryPhoto[]> {
     (photos.get(entry.id) ?? []).map(photo => ({...photo, entry})),
   );
 }
+
+export async function isAttached(
+  books: Books,
+  storagePath: string,
+): Promise<boolean> {
+  const row = await books.db
+    .selectFrom('attachments')
+    .select('id')
+    .where(sql`body ->> 'storagePath'`, '=', storagePath)
+    .executeTakeFirst();
+  return row !== undefined;
+}

@@ -142,3 +142,16 @@ test("a bill photographed with no signal shows on the owner's second phone once 
     second.front.getByLabel('Photo of the paper').locator('img'),
   ).toHaveJSProperty('naturalWidth', PAPER_BILL_SIZE.width);
 });
+
+test('a scan that is discarded leaves no photo on the phone', async ({
+  phone,
+}) => {
+  const countFiles = () =>
+    phone.page.evaluate(
+      async () => (await (await caches.open('photos')).keys()).length,
+    );
+  await startScan(phone, 'voucher');
+  expect(await countFiles()).toBe(1);
+  await phone.tap('Back', 'Discard');
+  await expect.poll(countFiles).toBe(0);
+});

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {Image, View} from 'react-native';
 
 import {usualPaperOf} from '@domain/attachments';
@@ -13,6 +13,7 @@ import {Button} from '../ui/Button';
 import {Sheet} from '../ui/Sheet';
 import {PAPER_SIZES} from './keepPhoto';
 import {PhotoSources} from './PhotoSources';
+import {useFormPhoto} from './useFormPhoto';
 import {usePhotoUri} from './usePhotoUri';
 
 interface Props {
@@ -24,7 +25,7 @@ interface Props {
 export function AddPhotoSheet({entry, onClose}: Props): ReactNode {
   const t = useWords();
   const books = useBooks();
-  const [kept, setKept] = useState<string | null>(null);
+  const [kept, setKept] = useFormPhoto();
   const uri = usePhotoUri(kept);
 
   const saving = useTask(async (storagePath: string) => {

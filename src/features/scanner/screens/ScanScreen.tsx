@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {PAPER_SIZES} from '@/components/photos/keepPhoto';
 import {PhotoSources} from '@/components/photos/PhotoSources';
+import {useFormPhoto} from '@/components/photos/useFormPhoto';
 import {LoadedScreen, Screen} from '@/components/ui/Screen';
 import {Sheet} from '@/components/ui/Sheet';
 import {Text} from '@/components/ui/Text';
@@ -15,7 +16,7 @@ import {ScanReview} from '../components/ScanReview';
 /** From a photo of a paper to an entry that keeps it. */
 export function ScanScreen(): ReactNode {
   const t = useWords();
-  const [storagePath, setStoragePath] = useState<string | null>(null);
+  const [storagePath, setStoragePath] = useFormPhoto();
   const [retaking, setRetaking] = useState(false);
   const reading = useRead(['wallets'], listWallets);
 
