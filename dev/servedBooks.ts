@@ -48,5 +48,7 @@ export async function serveBooks(
   }
 
   await push();
+  if (sent === 0)
+    throw new Error('The outbox is empty, so there is nothing to copy');
   return {api, owner: owner as Membership, push};
 }

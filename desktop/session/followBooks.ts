@@ -2,13 +2,7 @@ import type {AxiosInstance} from 'axios';
 
 import {dayAt, type Day} from '@domain/days';
 import type {DesktopMe} from '@domain/desktopSessions';
-import {
-  ledgerOf,
-  noRecords,
-  putRecord,
-  type Ledger,
-  type RecordMaps,
-} from '@domain/ledger';
+import {ledgerOf, noRecords, putRecord, type RecordMaps} from '@domain/ledger';
 import {isGone, type PullAnswer} from '@domain/sync';
 import {keepAsking, pause} from './api';
 import {useSession} from './store';
@@ -18,13 +12,6 @@ function apply(records: RecordMaps, changes: PullAnswer['changes']): void {
     if (isGone(record)) records[table].delete(record.id);
     else if (current) putRecord(records, table, record);
   }
-}
-
-/** A computer whose clock is behind must not hide the latest entries. */
-function todayIn({shop, entries}: Ledger): Day {
-  const byClock = dayAt(new Date(), shop.timeZone);
-  const latest = entries.at(-1)?.date ?? byClock;
-  return latest > byClock ? latest : byClock;
 }
 
 /**
@@ -46,7 +33,7 @@ export async function followBooks(api: AxiosInstance): Promise<void> {
   const first = await pull();
   const member = {...me.member, perms: first.perms};
   const records = noRecords();
-  let shown: {ledger: Ledger; today: Day} | undefined;
+  let shownDay: Day | undefined;
   let hasChanged = false;
 
   for (
@@ -57,17 +44,20 @@ export async function followBooks(api: AxiosInstance): Promise<void> {
     apply(records, page.changes);
     hasChanged ||= page.changes.length > 0;
     if (page.more) {
-      if (!shown)
+      if (!shownDay)
         useSession.setState({
           stage: {name: 'loading', share: page.since / page.latest},
         });
       continue;
     }
-    if (!shown || hasChanged || shown.today !== todayIn(shown.ledger)) {
-      const ledger = ledgerOf(records);
-      shown = {ledger, today: todayIn(ledger)};
+    // The server's clock names the day, since a computer's is often wrong.
+    const today = dayAt(page.now, me.shop.timeZone);
+    if (hasChanged || today !== shownDay) {
+      shownDay = today;
       hasChanged = false;
-      useSession.setState({stage: {name: 'open', api, member, ...shown}});
+      useSession.setState({
+        stage: {name: 'open', api, member, today, ledger: ledgerOf(records)},
+      });
     }
     await pause();
   }

@@ -2,13 +2,10 @@ import type {Browser, Page} from '@playwright/test';
 
 import type {Language} from '@domain/languages';
 import {REPORT_NAMES} from '@domain/reports';
-import {openBooks} from '@/data/books';
-import {saveAll} from '@/data/save';
+import {createApi} from '@/api/client';
 import {Computer} from '../driver/Computer';
-import {LOCAL_OWNER, nodeServices} from '../localBooks';
 import {LOGINS} from '../logins';
-import {sampleTrade} from '../sample/trade';
-import {serveBooks} from '../servedBooks';
+import {addSampleShop} from '../sample/sampleShop';
 import {startDevServer} from '../server/devServer';
 
 type Draw = (name: string) => Promise<void>;
@@ -51,15 +48,14 @@ export async function tourDesktop(
   onView: (name: string, page: Page) => Promise<unknown>,
 ): Promise<void> {
   const server = await startDevServer();
-  const books = await openBooks(nodeServices(':memory:'), LOCAL_OWNER);
   const page = await browser.newPage({viewport: {width: 1366, height: 768}});
   const draw: Draw = async name => {
     await page.waitForTimeout(200);
     await onView(name, page);
   };
   try {
-    await saveAll(books, sampleTrade(books));
-    const {api} = await serveBooks(server, books, LOGINS.owner.phone);
+    await addSampleShop(server);
+    const api = createApi(server.url, await server.signIn(LOGINS.owner.phone));
     const computer = new Computer(page);
     await page.goto(server.url);
     await computer.chooseLanguage(language);
@@ -75,6 +71,5 @@ export async function tourDesktop(
   } finally {
     await page.close();
     await server.close();
-    await books.db.destroy();
   }
 }

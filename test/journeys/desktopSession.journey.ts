@@ -1,3 +1,5 @@
+import {walkInSale} from '@dev/driver/bills';
+import {linkComputer, openLinkDesktop} from '@dev/driver/linking';
 import {serveBooks} from '@dev/servedBooks';
 import {expect, test} from '@test/support/desktopJourney';
 import {newNumber} from '@test/support/numbers';
@@ -13,6 +15,30 @@ async function linkAsClerk(server, computer, perms) {
   await computer.link(served.api, clerk.id);
   return {...served, shop, clerk};
 }
+
+test('a phone links the page from a picture of it, shows a sale there, and revokes it', async ({
+  phone,
+  computer,
+}) => {
+  await computer.code();
+  await openLinkDesktop(phone);
+  await linkComputer(phone, await computer.page.screenshot());
+  await computer.sees('Noor General Store', 'Cash in today Rs 0');
+
+  await phone.tap('Back', 'Home');
+  await walkInSale(phone, '250');
+  await computer.sees(
+    'Cash in today Rs 250',
+    'Walk-in sale Bill A-101 · Cash Rs 250',
+  );
+
+  await openLinkDesktop(phone);
+  await phone.tap('Revoke');
+  await phone.sees('Revoke this computer?');
+  await phone.tap('Revoke');
+  await computer.sees(computer.t('desktop.ended_unlinked'));
+  await computer.doesNotSee('Noor General Store');
+});
 
 test('the QR code renews itself, and the one before it still links', async ({
   server,
@@ -61,6 +87,15 @@ test('a lost connection is said, and what was missed shows when it returns', asy
   await push();
   await computer.page.context().setOffline(false);
   await computer.sees('Connected', 'Receivable Rs 2,000');
+});
+
+test('a click starts the idle hours again', async ({computer, show}) => {
+  const {api} = await show(await workedMonth());
+  const expiry = async () =>
+    (await api.get('/desktop/sessions')).data[0].expiresAt;
+  const before = await expiry();
+  await computer.click('Parties');
+  await expect.poll(expiry).not.toBe(before);
 });
 
 test('twelve idle hours clear the books, even with no connection', async ({

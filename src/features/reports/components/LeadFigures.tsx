@@ -26,7 +26,7 @@ export function LeadFigures({figures, dark}: Props): ReactNode {
           <View
             key={figure.name}
             accessible
-            className={`justify-between pe-2 ${leads ? 'w-full' : 'w-1/2'}`}>
+            className={`justify-between pe-3 ${leads ? 'w-full' : 'w-1/2'}`}>
             <Text size="caption" tone={dark ? 'faint' : 'muted'}>
               {figure.name}
             </Text>
