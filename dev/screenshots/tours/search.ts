@@ -1,4 +1,5 @@
 import {addDays, dayAt} from '@domain/days';
+import {formatFor} from '@i18n/format';
 import {
   goOfflineWithoutPhotos,
   photograph,
@@ -16,7 +17,7 @@ const PAPERS = [
   {bill: paperBill(0, 'MT-2041'), daysAgo: 0},
 ];
 
-export const tour: Tour = async ({phone, t, draw}) => {
+export const tour: Tour = async ({phone, t, language, draw}) => {
   const today = dayAt(new Date(), SHOP.timeZone);
   await phone.signIn(LOGINS.owner.phone);
   for (const {bill, daysAgo} of PAPERS) {
@@ -50,7 +51,8 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await scanInvoice(phone, {supplier: 'Punjab Dairy', amount: '4100'});
   await phone.tap(t('home.search'), t('search.documents'));
   await draw('documents-waiting');
-  await phone.front.getByText(t('photos.share')).first().click();
+  const month = formatFor({...SHOP, language, today}).month(today);
+  await phone.tap(t('search.shareMonth', {month}));
   await draw('documents-share-rest');
   await phone.tap(t('common.cancel'), 'Madina…');
   await draw('photo-waiting');
