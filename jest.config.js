@@ -1,11 +1,13 @@
 module.exports = {
   testMatch: ['**/*.test.ts'],
   transform: {
-    '\\.tsx?$': [
+    '\\.(tsx?|js)$': [
       '@swc/jest',
       {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
     ],
   },
+  // n2words comes only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!n2words/)'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(backend|dev|documents|domain|i18n|test)/(.*)$': '<rootDir>/$1/$2',
