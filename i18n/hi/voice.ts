@@ -1,3 +1,41 @@
 import type {Messages} from '../messages';
 
-export const voice: Messages['voice'] = {};
+export const voice: Messages['voice'] = {
+  title: 'बोलकर लिखें',
+  language: 'बोलने की भाषा',
+  prompt: 'नाम, रकम और दिए या मिले बोलें',
+  checkFirst: 'सेव होने से पहले आप देख लेंगे',
+  listening: 'सुन रहे हैं',
+  hold: 'दबाकर रखें और बोलें',
+  holdHint: 'या एक बार दबाकर बोलें, फिर दोबारा दबाएँ',
+  letGo: 'बोलकर छोड़ दें',
+  tapToFinish: 'बोलकर दोबारा दबाएँ',
+  finishing: 'एक पल',
+  typeInstead: 'टाइप करें',
+  speakInstead: 'बोलकर बताएँ',
+  sentence: 'जैसे बोलते हैं वैसे लिखें',
+  read: 'आगे बढ़ें',
+  examples: 'जैसे',
+  exampleGave: 'अली को ढाई सौ दिए',
+  exampleGot: 'अली ने दो हज़ार दिए',
+  exampleGoods: 'अली 300 की चीनी ले गया',
+  quoted: '“{{sentence}}”',
+  refused: 'माइक की अनुमति नहीं है। सेटिंग में अनुमति दें, या वाक्य टाइप करें।',
+  offline:
+    'सिग्नल नहीं है। आवाज़ समझने के लिए इस फ़ोन को इंटरनेट चाहिए, टाइप करने के लिए नहीं।',
+  languageMissing:
+    'यह फ़ोन {{language}} नहीं समझता। दूसरी भाषा चुनें, या वाक्य टाइप करें।',
+  unavailable: 'इस फ़ोन में वॉइस टाइपिंग नहीं है या बंद है।',
+  silence: 'कुछ सुनाई नहीं दिया। बोलते समय बटन दबाए रखें।',
+  failed: 'फ़ोन अभी सुन नहीं पाया। फिर से कोशिश करें।',
+  draftTitle: 'क्या यह ठीक है?',
+  whichParty: 'किसका खाता?',
+  someoneElse: 'कोई और',
+  chooseParty: 'पार्टी चुनें',
+  noName: 'आपके खाते का कोई नाम नहीं मिला',
+  partyNeeded: 'चुनें कि यह किसके खाते में लिखना है',
+  directionNeeded: 'चुनें कि आपने दिए या आपको मिले',
+  stockUnchanged: '{{item}} का स्टॉक नहीं बदलेगा।',
+  makeBill: 'इसका बिल बनाएँ',
+  confirm: 'पक्का करें',
+};

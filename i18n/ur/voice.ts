@@ -1,3 +1,41 @@
 import type {Messages} from '../messages';
 
-export const voice: Messages['voice'] = {};
+export const voice: Messages['voice'] = {
+  title: 'بول کر لکھیں',
+  language: 'بولنے کی زبان',
+  prompt: 'نام، رقم اور دیے یا ملے بولیں',
+  checkFirst: 'محفوظ ہونے سے پہلے آپ دیکھ لیں گے',
+  listening: 'سن رہے ہیں',
+  hold: 'دبا کر رکھیں اور بولیں',
+  holdHint: 'یا ایک بار دبا کر بولیں، پھر دوبارہ دبائیں',
+  letGo: 'بول کر چھوڑ دیں',
+  tapToFinish: 'بول کر دوبارہ دبائیں',
+  finishing: 'ایک لمحہ',
+  typeInstead: 'ٹائپ کریں',
+  speakInstead: 'بول کر بتائیں',
+  sentence: 'جیسے بولتے ہیں ویسے لکھیں',
+  read: 'آگے چلیں',
+  examples: 'مثال کے طور پر',
+  exampleGave: 'علی کو ڈھائی سو دیے',
+  exampleGot: 'علی نے دو ہزار دیے',
+  exampleGoods: 'علی 300 کی چینی لے گیا',
+  quoted: '”{{sentence}}“',
+  refused: 'مائیک کی اجازت نہیں ہے۔ سیٹنگز میں اجازت دیں، یا جملہ ٹائپ کریں۔',
+  offline:
+    'سگنل نہیں ہے۔ آواز سمجھنے کے لیے اس فون کو انٹرنیٹ چاہیے، ٹائپ کرنے کے لیے نہیں۔',
+  languageMissing:
+    'یہ فون {{language}} نہیں سمجھتا۔ دوسری زبان چنیں، یا جملہ ٹائپ کریں۔',
+  unavailable: 'اس فون میں وائس ٹائپنگ نہیں ہے یا بند ہے۔',
+  silence: 'کچھ سنائی نہیں دیا۔ بولتے وقت بٹن دبائے رکھیں۔',
+  failed: 'فون ابھی سن نہیں سکا۔ دوبارہ کوشش کریں۔',
+  draftTitle: 'کیا یہ ٹھیک ہے؟',
+  whichParty: 'کس کا کھاتہ؟',
+  someoneElse: 'کوئی اور',
+  chooseParty: 'پارٹی چنیں',
+  noName: 'آپ کے کھاتے کا کوئی نام نہیں ملا',
+  partyNeeded: 'چنیں کہ یہ کس کے کھاتے میں لکھنا ہے',
+  directionNeeded: 'چنیں کہ آپ نے دیے یا آپ کو ملے',
+  stockUnchanged: '{{item}} کا اسٹاک نہیں بدلے گا۔',
+  makeBill: 'اس کا بل بنائیں',
+  confirm: 'پکا کریں',
+};

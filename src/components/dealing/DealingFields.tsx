@@ -1,30 +1,31 @@
 import type {ReactNode} from 'react';
 import {useWatch, type UseFormReturn} from 'react-hook-form';
 
-import {dealingFields, owedAgainst} from '@domain/dealings';
-import {partyEffect} from '@domain/entries';
-import {amountField} from '@domain/fields';
+import {owedAgainst} from '@domain/dealings';
 import {plainAmount, type Paisa} from '@domain/money';
 import type {Entry, Party, Wallet} from '@domain/records';
 import {useCan, useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {AmountField, ChoiceField, LineField} from '../form/fields';
-import {BalanceAfter} from '../ledger/BalanceAfter';
 import {BeforeOpeningNotice} from '../ledger/BeforeOpeningNotice';
 import {DayAndNoteFields} from '../ledger/DayAndNoteFields';
 import type {Choice} from '../ui/Chips';
 import {TextButton} from '../ui/TextButton';
+import {DealingBalance} from './DealingBalance';
 import type {DatedDealing, TypedDealing} from './dealingForm';
 
 interface Props {
   form: UseFormReturn<TypedDealing, unknown, DatedDealing>;
-  party: Party;
+  /** Left out while it is not known who gave to whom. */
+  party?: Party;
   /** The party's balance without this dealing. */
   balance: Paisa;
   wallets: Wallet[];
   /** The entry being edited. Its kind can't change, so money stays money and goods stay goods. */
   editing?: Entry;
   autoFocus?: boolean;
+  /** For a screen that keeps `DealingBalance` in its footer. */
+  hideBalance?: boolean;
 }
 
 /** The fields of "You gave" and "You got", with the balance that they would leave. */
@@ -35,6 +36,7 @@ export function DealingFields({
   wallets,
   editing,
   autoFocus,
+  hideBalance,
 }: Props): ReactNode {
   const t = useWords();
   const can = useCan();
@@ -43,12 +45,7 @@ export function DealingFields({
     control,
     name: ['direction', 'amount', 'means', 'date'],
   });
-  const amount = amountField.safeParse(typedAmount).data ?? 0;
-  const effect = partyEffect({
-    ...dealingFields({direction, amount, means, goods: '', reference: ''}, ''),
-    status: 'active',
-  });
-  const owed = owedAgainst(direction, balance);
+  const owed = party ? owedAgainst(direction, balance) : 0;
   const wallet = wallets.find(each => each.id === means);
 
   function meansOffered(): Choice<string>[] {
@@ -111,8 +108,10 @@ export function DealingFields({
         />
       )}
       <DayAndNoteFields control={control} />
-      <BeforeOpeningNotice party={party} date={date} />
-      <BalanceAfter name={party.name} balance={balance + effect} />
+      {party && <BeforeOpeningNotice party={party} date={date} />}
+      {party && !hideBalance && (
+        <DealingBalance control={control} name={party.name} balance={balance} />
+      )}
     </>
   );
 }

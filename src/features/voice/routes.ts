@@ -1,3 +1,6 @@
 import type {Routes} from '@/navigation/routes';
+import {VoiceScreen} from './screens/VoiceScreen';
 
-export const voiceRoutes: Routes = {};
+export const voiceRoutes: Routes = {
+  Voice: {component: VoiceScreen},
+};

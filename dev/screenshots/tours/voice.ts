@@ -1,0 +1,46 @@
+import {addParty} from '../../driver/parties';
+import {holdAndSay, typeSentence} from '../../driver/voice';
+import {LOGINS} from '../../logins';
+import type {Tour} from '../tour';
+
+const LONG_NAME =
+  'Ali Muhammad Khan Yousafzai and Sons Wholesale Grain Merchants of Old Anarkali 2';
+
+export const tour: Tour = async ({phone, t, draw}) => {
+  await phone.signIn(LOGINS.owner.phone);
+  await phone.tap(t('home.voice'));
+  await phone.sees(t('voice.prompt'));
+  await draw('voice');
+  await holdAndSay(phone, t('voice.exampleGave'));
+  await draw('voice-listening');
+  await phone.page.mouse.up();
+  await phone.sees(t('voice.draftTitle'));
+  await draw('voice-draft');
+  await phone.tap(t('common.back'), t('common.discard'), t('home.voice'));
+
+  await phone.set({microphoneRefused: true});
+  await phone.tap(t('voice.hold'));
+  await draw('voice-refused');
+  await phone.tap(t('voice.typeInstead'));
+  await draw('voice-typing');
+  await typeSentence(phone, t('voice.exampleGoods'));
+  await draw('voice-item');
+  await phone.tap(t('common.tryAgain'));
+  await typeSentence(phone, 'Tariq 480');
+  await phone.tap(t('voice.confirm'));
+  await draw('voice-unsaid');
+  await phone.tap(t('common.back'), t('common.discard'));
+
+  await addParty(phone, {name: LONG_NAME});
+  await phone.sees(t('ledger.nothingDue'));
+  await phone.tap(
+    t('common.back'),
+    t('tabs.home'),
+    t('home.voice'),
+    t('voice.typeInstead'),
+  );
+  await typeSentence(phone, 'Ali ne 999,999,999 diye');
+  await draw('voice-candidates');
+  await phone.tap('Ali Muhammad…');
+  await draw('voice-long');
+};

@@ -1,0 +1,95 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import {useState, type ReactNode} from 'react';
+
+import {FieldFrame} from '@/components/form/FieldFrame';
+import {PartyPicker} from '@/components/ledger/PartyPicker';
+import {PartyRow} from '@/components/ledger/PartyRow';
+import {Avatar} from '@/components/ui/Avatar';
+import {RowGroup} from '@/components/ui/Card';
+import {FigureRow} from '@/components/ui/FigureRow';
+import {MenuRow} from '@/components/ui/MenuRow';
+import type {PartySummary} from '@/data/parties';
+import {useFormat} from '@/hooks/useBooks';
+import {useWords} from '@/hooks/useWords';
+import {latestFirst} from '../speechRequest';
+
+/** With more than this, searching is quicker than reading. */
+const MOST_CANDIDATES = 5;
+
+interface Props {
+  party?: PartySummary;
+  candidates: PartySummary[];
+  error?: string;
+  onPick(partyId: string): void;
+}
+
+/** Whose entry it is, or the people whom the name may mean. */
+export function DraftParty({
+  party,
+  candidates,
+  error,
+  onPick,
+}: Props): ReactNode {
+  const t = useWords();
+  const format = useFormat();
+  const [picking, setPicking] = useState(false);
+  const hasCandidates = candidates.length > 0;
+
+  function pick(partyId: string): void {
+    setPicking(false);
+    onPick(partyId);
+  }
+
+  return (
+    <>
+      {party ? (
+        <RowGroup>
+          <FigureRow
+            before={<Avatar name={party.name} />}
+            title={party.name}
+            detail={
+              party.phone
+                ? format.phone(party.phone)
+                : t(`ledger.${party.type}`)
+            }
+            figure={t('common.change')}
+            figureTone="accent"
+            onPress={() => setPicking(true)}
+          />
+        </RowGroup>
+      ) : (
+        <FieldFrame
+          label={t('voice.whichParty')}
+          hideLabel={!hasCandidates}
+          error={error}>
+          <RowGroup>
+            {latestFirst(candidates)
+              .slice(0, MOST_CANDIDATES)
+              .map(each => (
+                <PartyRow
+                  key={each.id}
+                  party={each}
+                  onPress={() => pick(each.id)}
+                />
+              ))}
+            <MenuRow
+              icon={UserRound}
+              label={t(
+                hasCandidates ? 'voice.someoneElse' : 'voice.chooseParty',
+              )}
+              detail={hasCandidates ? undefined : t('voice.noName')}
+              onPress={() => setPicking(true)}
+            />
+          </RowGroup>
+        </FieldFrame>
+      )}
+      {picking && (
+        <PartyPicker
+          type={party?.type ?? 'customer'}
+          onPick={pick}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

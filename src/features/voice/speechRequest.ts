@@ -1,0 +1,24 @@
+import type {Language} from '@domain/languages';
+import {compareText} from '@domain/text';
+import type {PartySummary} from '@/data/parties';
+
+/** The most that Apple's recogniser is meant to be given. */
+const MOST_HINTS = 100;
+
+/** iOS matches a locale exactly, and has no English for Pakistan or Bangladesh. */
+export function localeOf(language: Language, country: string): string {
+  if (language === 'bn') return country === 'IN' ? 'bn-IN' : 'bn-BD';
+  return language === 'ur' ? 'ur-PK' : `${language}-IN`;
+}
+
+export function latestFirst(parties: readonly PartySummary[]): PartySummary[] {
+  return [...parties].sort((a, b) =>
+    compareText(b.lastEntryDate ?? '', a.lastEntryDate ?? ''),
+  );
+}
+
+export function likeliestNames(parties: readonly PartySummary[]): string[] {
+  return latestFirst(parties)
+    .slice(0, MOST_HINTS)
+    .map(party => party.name);
+}
