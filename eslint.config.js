@@ -82,6 +82,55 @@ const BORDERS = [
   },
 ];
 
+/** What Node or Chromium has, so that tests would pass, but Hermes and React Native lack. */
+const NOT_ON_A_PHONE = {
+  globals: [
+    'Buffer',
+    'crypto',
+    'document',
+    'localStorage',
+    'location',
+    'navigator',
+    'process',
+    'window',
+  ],
+  methods: [
+    'toSorted',
+    'isWellFormed',
+    'toWellFormed',
+    'isSubsetOf',
+    'isSupersetOf',
+    'symmetricDifference',
+  ],
+  statics: [
+    'Array.fromAsync',
+    'Intl.DisplayNames',
+    'Intl.ListFormat',
+    'Intl.Locale',
+    'Intl.RelativeTimeFormat',
+    'Intl.Segmenter',
+    'Intl.supportedValuesOf',
+    'Map.groupBy',
+    'Object.groupBy',
+    'Promise.withResolvers',
+  ],
+};
+
+/** Styles that only a browser honours, or that don't turn round in Urdu. */
+const STYLE_RULES = [
+  [
+    '(grid|block|inline|inline-.+|fixed|sticky|truncate|(hover|focus):.+|(space|divide|whitespace|cursor)-.+)',
+    'Only a browser honours this class.',
+  ],
+  [
+    '-?(([mp][lr]|left|right|border-[lrse]|rounded-[tb]?[lr])(-.+)?|text-(left|right))',
+    'This class does not turn round in Urdu on a phone.',
+  ],
+].map(([classes, message]) => ({
+  selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=/(^| )${classes}( |$)/], TemplateElement[value.raw=/(^| )${classes}( |$)/])`,
+  message,
+}));
+
 module.exports = typescript.config(
   {ignores: ['android', 'ios', 'dev/dist', '**/.expo']},
   js.configs.recommended,
@@ -165,6 +214,21 @@ module.exports = typescript.config(
           ],
         },
       ],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**', 'domain/**', 'documents/**', 'i18n/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': ['error', ...NOT_ON_A_PHONE.globals],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_ON_A_PHONE.methods.map(property => ({property})),
+        ...NOT_ON_A_PHONE.statics
+          .map(name => name.split('.'))
+          .map(([object, property]) => ({object, property})),
+      ],
+      'no-restricted-syntax': ['error', ...STYLE_RULES],
     },
   },
 );

@@ -7,7 +7,11 @@ function slug(text: string): string {
   return [...words].slice(0, most).join('');
 }
 
-/** "Noor-General-Store_Bilal_2026-12-01-to-2026-12-31.pdf", valid on any phone whatever was typed. */
+/** "Noor-General-Store_Bilal_2026-12-01-to-2026-12-31", valid on any phone whatever was typed. */
+export function fileStem(...parts: [string, string, string]): string {
+  return parts.map(slug).filter(Boolean).join('_');
+}
+
 export function pdfName(shop: string, subject: string, when: string): string {
-  return `${[shop, subject, when].map(slug).filter(Boolean).join('_')}.pdf`;
+  return `${fileStem(shop, subject, when)}.pdf`;
 }

@@ -1,7 +1,7 @@
 import {bn} from './bn';
 import {en} from './en';
 import {hi} from './hi';
-import {TRANSLATORS} from './translate';
+import {isolate, TRANSLATORS} from './translate';
 import {ur} from './ur';
 
 function blanksOf(messages) {
@@ -31,4 +31,9 @@ test('a phone number in an Urdu sentence is fenced, so its groups keep their ord
   expect(
     TRANSLATORS.ur('auth.codeSentTo', {phone: '+92 301 2345678'}),
   ).toContain('\u2068+92 301 2345678\u2069');
+});
+
+test('a day and its time inside an Urdu sentence run from the right', () => {
+  const moment = '\u2068آج\u2069 · \u20684:05 pm\u2069';
+  expect(isolate(moment, 'ur')).toBe(`\u2067${moment}\u2069`);
 });

@@ -16,14 +16,21 @@ export type Translate = (
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
 
+// Unicode's isolates.
+const OWN_DIRECTION = '\u2068';
+const RIGHT_TO_LEFT = '\u2067';
+const END = '\u2069';
+
 /**
  * Fences off a name, amount or number, so that it keeps its own order and leaves its neighbours in theirs.
  * Only right-to-left text, around it or in it, makes that necessary.
  */
 export function isolate(text: string, language: Language): string {
-  const mixesDirections =
-    directionOf(language) === 'rtl' || RIGHT_TO_LEFT_LETTER.test(text);
-  return mixesDirections ? `\u2068${text}\u2069` : text;
+  const isRtl = directionOf(language) === 'rtl';
+  if (!isRtl && !RIGHT_TO_LEFT_LETTER.test(text)) return text;
+  // A row of fenced parts has no letter of its own to take a direction from.
+  const isRowOfParts = text.includes(`${END} · `);
+  return `${isRtl && isRowOfParts ? RIGHT_TO_LEFT : OWN_DIRECTION}${text}${END}`;
 }
 
 function translatorOf(language: Language, messages: object): Translate {

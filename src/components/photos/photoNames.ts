@@ -1,4 +1,4 @@
-import {pdfName} from '@documents/pdfName';
+import {fileStem} from '@documents/pdfName';
 import type {EntryPhoto} from '@domain/attachments';
 import {entrySubject} from '@i18n/describe';
 import type {Translate} from '@i18n/translate';
@@ -10,11 +10,11 @@ export function photoNames(
 ): string[] {
   const uses = new Map<string, number>();
   return photos.map(({entry}) => {
-    const name = pdfName(
+    const name = fileStem(
       entry.date,
       entrySubject(entry, t),
       entry.billNo ?? '',
-    ).replace(/\.pdf$/, '');
+    );
     // A computer takes names that differ only in case for the same file.
     const use = (uses.get(name.toLowerCase()) ?? 0) + 1;
     uses.set(name.toLowerCase(), use);

@@ -7,9 +7,9 @@ import {useBooks} from '@/hooks/useBooks';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import {showFailure} from '@/store/toast';
+import {useEntryPapers} from '../sharing/useEntryPapers';
 import {usePdf} from '../sharing/usePdf';
 import {ActionTile} from '../ui/ActionTile';
-import {useEntryPapers} from './useEntryPapers';
 import {usePrinting} from './usePrinting';
 
 /** Prints a bill or a payment. With no printer yet, it leads to the settings, which then print it. */

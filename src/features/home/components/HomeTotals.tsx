@@ -7,25 +7,32 @@ import {View} from 'react-native';
 import {FigureCard} from '@/components/ui/FigureCard';
 import {Notice} from '@/components/ui/Notice';
 import type {HomeFigures} from '@/data/home';
-import {useCan, useFormat} from '@/hooks/useBooks';
+import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import type {PartyFilter} from '@/navigation/routes';
 
 /** The five figures. Each opens the list behind it. */
 export function HomeTotals({figures}: {figures: HomeFigures}): ReactNode {
   const t = useWords();
-  const {money} = useFormat();
+  const {
+    format: {money},
+    today,
+  } = useOpenShop();
   const can = useCan();
   const {navigate} = useNavigation();
   const count = figures.customersPastDue;
 
-  const toParties = (filter: PartyFilter): (() => void) | undefined =>
+  // Without the Parties tab, the reports show who is behind a figure.
+  const toParties = (filter: PartyFilter) => (): void =>
     can('manageParties')
-      ? () => navigate('Tabs', {screen: 'Parties', params: {filter}})
-      : undefined;
+      ? navigate('Tabs', {screen: 'Parties', params: {filter}})
+      : navigate('BalancesReport', {from: today, to: today});
   const toCashbook = (only: 'in' | 'out') => (): void =>
     navigate('Tabs', {screen: 'Cashbook', params: {only}});
-  const toRound = (): void => navigate('StatementRound');
+  const toRound = (): void =>
+    can('manageParties')
+      ? navigate('StatementRound')
+      : navigate('AgeingReport', {from: today, to: today});
 
   return (
     <>

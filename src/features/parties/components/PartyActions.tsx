@@ -5,9 +5,9 @@ import Send from 'lucide-react-native/icons/send';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {bySide} from '@domain/accountRows';
 import type {Party} from '@domain/records';
 import {balanceSide} from '@i18n/describe';
-import {bySide} from '@domain/accountRows';
 import {
   useSharedStatements,
   useStatementSharing,
@@ -34,7 +34,7 @@ export function PartyActions({party}: {party: Party}): ReactNode {
             onPress={() => navigate('BillEditor', {kind, partyId})}
           />
         )}
-        {can('seePartyBalances') && (
+        {can('manageParties') && (
           <>
             <ActionTile
               icon={FileText}

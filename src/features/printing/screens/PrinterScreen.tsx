@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {testReceipt} from '@documents/receipt/layout';
 import {wordingFor} from '@documents/wording';
-import {useEntryPapers} from '@/components/printing/useEntryPapers';
+import {useEntryPapers} from '@/components/sharing/useEntryPapers';
 import {usePdf} from '@/components/sharing/usePdf';
 import {LoadedScreen} from '@/components/ui/Screen';
 import {readPrinter} from '@/data/printer';

@@ -9,12 +9,13 @@ import {readInvoice} from '@/data/statements';
 import {useBooks, useCan} from '@/hooks/useBooks';
 import {useServices} from '@/hooks/useServices';
 import {useLanguage} from '@/hooks/useWords';
-import {readLogo} from '../sharing/readLogo';
-import type {PdfJob} from '../sharing/usePdf';
+import {readLogo} from './readLogo';
+import type {PdfJob} from './usePdf';
 
 interface EntryPapers {
   receipt(entryId: string): Promise<Receipt>;
-  pdf(entryId: string): Promise<PdfJob>;
+  /** For the share sheet, unless it is to go to the party's chat. */
+  pdf(entryId: string, options?: {toChat: boolean}): Promise<PdfJob>;
 }
 
 /** A bill or a payment on paper: in the party's language, and with a balance only if the member may see it. */
@@ -33,11 +34,14 @@ export function useEntryPapers(): EntryPapers {
       const invoice = await readInvoice(books, entryId, {withBalance});
       return receiptOf(invoice, wordingOf(invoice));
     },
-    async pdf(entryId) {
+    async pdf(entryId, options) {
       const invoice = await readInvoice(books, entryId, {withBalance});
       const paperOf = isBill(invoice.kind) ? invoicePaper : paymentPaper;
       const logo = await readLogo(photoFiles, invoice.shop);
-      return {paper: paperOf(invoice, wordingOf(invoice), logo)};
+      return {
+        paper: paperOf(invoice, wordingOf(invoice), logo),
+        chat: options?.toChat ? invoice.party?.phone : null,
+      };
     },
   };
 }
