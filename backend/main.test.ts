@@ -1,3 +1,5 @@
+import {rmSync} from 'node:fs';
+
 import {scratchDatabase} from '@dev/scratchDatabase';
 import {newNumber} from '@test/support/numbers';
 import {clientOf} from '@test/support/server';
@@ -15,6 +17,7 @@ afterAll(async () => {
   await server.kill();
   await smtp.close();
   await database.drop();
+  rmSync(settings.FILES_DIR, {recursive: true});
 });
 
 const requestCode = phone =>

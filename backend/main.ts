@@ -1,7 +1,10 @@
+import {mkdir} from 'node:fs/promises';
+
 import {buildApp} from './app';
 import {folderStore} from './fileStore';
 import {migrate} from './migrations';
 import {connectPostgres, readDatabaseMark} from './postgres';
+import {opensRecords} from './records';
 import {readSettings} from './settings';
 import {smsByMail} from './sms';
 import {createVault} from './vault';
@@ -15,12 +18,19 @@ async function serve(): Promise<void> {
     );
   });
 
+  const vault = createVault(settings.DATA_KEY);
+  if (!(await opensRecords({db, vault})))
+    throw new Error('DATA_KEY is not the key that this database was written with');
+  await mkdir(settings.FILES_DIR, {recursive: true}).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`FILES_DIR cannot be used: ${error.code}`);
+  });
+
   const app = await buildApp(
     {
       db,
       databaseMark: () => readDatabaseMark(db),
       files: folderStore(settings.FILES_DIR),
-      vault: createVault(settings.DATA_KEY),
+      vault,
       sendSms: smsByMail(settings),
       now: () => new Date(),
     },

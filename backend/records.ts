@@ -30,3 +30,14 @@ export async function readShop(
     .executeTakeFirstOrThrow();
   return openRecord(vault, shopId, body);
 }
+
+/** Whether the vault has the key that the database's records, if any, were sealed with. */
+export async function opensRecords({db, vault}: Pick<Parts, 'db' | 'vault'>): Promise<boolean> {
+  const row = await db.selectFrom('changes').select(['shopId', 'body']).limit(1).executeTakeFirst();
+  try {
+    if (row) vault.open(row.shopId, row.body);
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -13,6 +13,7 @@ interface Receipt {
   epoch: string;
   revision: number;
   opId: string;
+  lettersGiven: number;
 }
 
 /** Where a shop's books have got to. */
@@ -88,7 +89,11 @@ export async function readHead(
     return readHead(parts, shopId, shownReceipt);
   }
 
-  const receipt: Receipt = {epoch, revision, opId};
+  // The letters that were given after the backup are on printed bills, and must not be given again.
+  if (shown && shown.lettersGiven > lettersGiven)
+    await db.updateTable('shops').set({lettersGiven: shown.lettersGiven}).where('id', '=', shopId).where('lettersGiven', '<', shown.lettersGiven).execute();
+
+  const receipt: Receipt = {epoch, revision, opId, lettersGiven};
   return {
     state: {
       epoch,

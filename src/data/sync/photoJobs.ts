@@ -1,6 +1,6 @@
 import type {UnsavedChange} from '@domain/records';
 import {photoOf} from '@domain/sync';
-import {inBatches} from '../sql';
+import {anyOf, inBatches} from '../sql';
 import type {BookTables, Db} from '../tables';
 
 /** Queues a job for the photo that each record names. An upload gives way to nothing: it may be the only copy. */
@@ -30,10 +30,11 @@ export async function forgetAttachments(
   tx: Db,
   entryIds?: string[],
 ): Promise<void> {
-  const all = tx.deleteFrom('attachments').returning('body');
+  const all = tx.deleteFrom('attachments').returning(['id', 'body']);
   const rows = await (
     entryIds ? all.where('entryId', 'in', entryIds) : all
   ).execute();
+  await tx.deleteFrom('versions').where('recordId', 'in', anyOf(rows.map(row => row.id))).execute();
   await queuePhotos(
     tx,
     'remove',
