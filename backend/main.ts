@@ -20,10 +20,14 @@ async function serve(): Promise<void> {
 
   const vault = createVault(settings.DATA_KEY);
   if (!(await opensRecords({db, vault})))
-    throw new Error('DATA_KEY is not the key that this database was written with');
-  await mkdir(settings.FILES_DIR, {recursive: true}).catch((error: NodeJS.ErrnoException) => {
-    throw new Error(`FILES_DIR cannot be used: ${error.code}`);
-  });
+    throw new Error(
+      'DATA_KEY is not the key that this database was written with',
+    );
+  await mkdir(settings.FILES_DIR, {recursive: true}).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw new Error(`FILES_DIR cannot be used: ${error.code}`);
+    },
+  );
 
   const app = await buildApp(
     {

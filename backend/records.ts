@@ -32,8 +32,15 @@ export async function readShop(
 }
 
 /** Whether the vault has the key that the database's records, if any, were sealed with. */
-export async function opensRecords({db, vault}: Pick<Parts, 'db' | 'vault'>): Promise<boolean> {
-  const row = await db.selectFrom('changes').select(['shopId', 'body']).limit(1).executeTakeFirst();
+export async function opensRecords({
+  db,
+  vault,
+}: Pick<Parts, 'db' | 'vault'>): Promise<boolean> {
+  const row = await db
+    .selectFrom('changes')
+    .select(['shopId', 'body'])
+    .limit(1)
+    .executeTakeFirst();
   try {
     if (row) vault.open(row.shopId, row.body);
     return true;

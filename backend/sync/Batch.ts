@@ -4,7 +4,7 @@ import {Histories} from './Histories';
 import {
   append,
   lockShop,
-  readTables,
+  findIds,
   readVersions,
   type Log,
   type Logged,
@@ -32,21 +32,26 @@ export class Batch {
   ): Promise<Batch> {
     const revision = await lockShop(log);
     const references = ops.flatMap(op => referencesOf(op.change));
-    const tables = await readTables(
-      log,
-      references.map(({id}) => id),
-    );
-    const taken = await readVersions(
-      log,
-      'opId',
-      ops.map(op => op.heading.id),
-    );
-    const histories = await Histories.read(log, [
+    const recordIds = [
       log.shopId,
       ...ops.map(op => op.change.record.id),
       ...references.flatMap(({table, id}) => (table === 'entries' ? [id] : [])),
       ...(invalid?.recordId ? [invalid.recordId] : []),
+    ];
+    const tables = await findIds(log, 'recordId', [
+      ...recordIds,
+      ...references.map(({id}) => id),
     ]);
+    const histories = await Histories.read(
+      log,
+      recordIds.filter(id => tables.has(id)),
+    );
+    const retried = await findIds(
+      log,
+      'opId',
+      ops.map(op => op.heading.id),
+    );
+    const taken = await readVersions(log, 'opId', [...retried.keys()]);
     const byOp = new Map(
       taken.map(version => [version.record.versionId, version]),
     );
@@ -69,13 +74,14 @@ export class Batch {
       before.current = false;
       this.replaced.push(before.revision);
     }
-    const version: Logged = {
-      ...change,
+    const version = {
+      table: change.table,
+      record: change.record,
       revision: this.startRevision + this.added.length + 1,
       superseded: !stands,
       current: stands,
       overrules,
-    };
+    } as Logged;
     this.added.push(version);
     this.histories.add(version);
     this.byOp.set(change.record.versionId, version);

@@ -54,17 +54,14 @@ function addVersion(
     now,
   );
   const setsOwnersFields = can(member, 'changeOpeningFigures');
-  const version = {
-    table: change.table,
-    record: {
-      ...change.record,
-      ...(current && !setsOwnersFields && ownersFields(current)),
-      updatedAt,
-      createdBy: current?.record.createdBy ?? member.id,
-      updatedBy: member.id,
-      versionId: heading.id,
-    },
-  } as Change;
+  const kept = current && !setsOwnersFields ? ownersFields(current) : null;
+  const record = Object.assign(change.record, kept, {
+    updatedAt,
+    createdBy: current?.record.createdBy ?? member.id,
+    updatedBy: member.id,
+    versionId: heading.id,
+  });
+  const version = {table: change.table, record} as Change;
   batch.add(version, stands, overrules);
   if (current && !stands && setsOwnersFields)
     carryOwnersFields(batch, version, current);

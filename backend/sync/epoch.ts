@@ -91,7 +91,12 @@ export async function readHead(
 
   // The letters that were given after the backup are on printed bills, and must not be given again.
   if (shown && shown.lettersGiven > lettersGiven)
-    await db.updateTable('shops').set({lettersGiven: shown.lettersGiven}).where('id', '=', shopId).where('lettersGiven', '<', shown.lettersGiven).execute();
+    await db
+      .updateTable('shops')
+      .set({lettersGiven: shown.lettersGiven})
+      .where('id', '=', shopId)
+      .where('lettersGiven', '<', shown.lettersGiven)
+      .execute();
 
   const receipt: Receipt = {epoch, revision, opId, lettersGiven};
   return {

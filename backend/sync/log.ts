@@ -1,5 +1,5 @@
 /** Reads and writes a shop's rows of `changes`. */
-import type {SelectQueryBuilder} from 'kysely';
+import {sql, type SelectQueryBuilder} from 'kysely';
 
 import type {Change, Table} from '@domain/records';
 import {photoOf} from '@domain/sync';
@@ -88,18 +88,28 @@ export function readVersions(
   );
 }
 
-/** The table of each of these records that the shop has. */
-export async function readTables(
-  log: Log,
+/**
+ * Those of the ids that the shop has in a column, each with its table.
+ * Each id is looked up by itself: given hundreds in one `in`, PostgreSQL may read all of the shop's rows instead.
+ */
+export async function findIds(
+  {db, shopId}: Log,
+  column: IdColumn,
   ids: string[],
 ): Promise<Map<string, Table>> {
-  const rows = await inChunks(ids, chunk =>
-    rowsOf(log)
-      .select(['recordId', 'tableName'])
-      .where('recordId', 'in', chunk)
-      .execute(),
+  const found = await inChunks(ids, async chunk => {
+    // The first row is null, and is there to give the others an id's type.
+    const {rows} = await sql<{id: string; tableName: Table | null}>`
+      with wanted (id) as (values ((select id from shops where false)), (${sql.join(chunk, sql`), (`)}))
+      select id, (
+        select "tableName" from changes where "shopId" = ${shopId} and ${sql.ref(column)} = wanted.id limit 1
+      ) as "tableName" from wanted
+    `.execute(db);
+    return rows;
+  });
+  return new Map(
+    found.flatMap(({id, tableName}) => (tableName ? [[id, tableName]] : [])),
   );
-  return new Map(rows.map(row => [row.recordId, row.tableName]));
 }
 
 /** The first record to have named a photo. */

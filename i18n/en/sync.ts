@@ -43,7 +43,6 @@ export const sync = {
   photo: 'Photo',
   discardTitle: 'Discard this change?',
   discardBody: "It will not go into the book. This can't be undone.",
-  conflictNotice: 'Changed on two phones. See both.',
   conflictTitle: 'Changed on two phones',
   conflictBody:
     "Neither phone knew of the other's change. The later one counts.",

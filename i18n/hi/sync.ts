@@ -44,7 +44,6 @@ export const sync: Messages['sync'] = {
   photo: 'फ़ोटो',
   discardTitle: 'यह बदलाव छोड़ दें?',
   discardBody: 'यह खाते में नहीं चढ़ेगा, और वापस नहीं आएगा।',
-  conflictNotice: 'दो फ़ोन पर बदला गया। दोनों देखें।',
   conflictTitle: 'दो फ़ोन पर बदला गया',
   conflictBody:
     'एक फ़ोन को दूसरे के बदलाव का पता नहीं था। बाद वाला बदलाव हिसाब में जुड़ा है।',

@@ -45,7 +45,6 @@ export const sync: Messages['sync'] = {
   photo: 'تصویر',
   discardTitle: 'یہ تبدیلی چھوڑ دیں؟',
   discardBody: 'یہ کھاتے میں نہیں چڑھے گی، اور واپس نہیں آئے گی۔',
-  conflictNotice: 'دو فونوں پر بدلا گیا۔ دونوں دیکھیں۔',
   conflictTitle: 'دو فونوں پر بدلا گیا',
   conflictBody:
     'ایک فون کو دوسرے کی تبدیلی کا پتا نہیں تھا۔ بعد والی تبدیلی حساب میں شامل ہے۔',

@@ -126,10 +126,10 @@ test('an entry changed on two phones has a notice in the timeline, which opens b
   await editLatestGave(phone, '500');
   await second.set({airplane: false});
 
-  await second.tap('Changed on two phones. See both.');
+  await second.tap('Changed on two phones');
   await second.sees('In the book', 'Rs 500', 'Set aside', 'Rs 400');
   await second.tap('Use this one instead');
-  await phone.sees('Bilal owes you Rs 400', 'Changed on two phones.');
+  await phone.sees('Bilal owes you Rs 400', 'Changed on two phones');
 });
 
 test('an entry dated by a clock a year fast waits in the list until its date is edited', async ({

@@ -124,7 +124,9 @@ test("a dump, the files and the log show no party's name, amount, note, token or
 test('a server with the wrong key does not start', async () => {
   await server.newOwner();
   const DATA_KEY = Buffer.alloc(32).toString('base64');
-  await expect(startServerProcess({...server.settings, DATA_KEY})).rejects.toThrow('DATA_KEY is not the key');
+  await expect(
+    startServerProcess({...server.settings, DATA_KEY}),
+  ).rejects.toThrow('DATA_KEY is not the key');
 });
 
 test('the folder never gives one name to two photos', async () => {
@@ -204,7 +206,9 @@ describe('after the database is restored from a dump', () => {
   });
 
   test('a bill letter that was given after the backup is not given again', async () => {
-    const newLetter = async () => (await (await server.signedIn(owner.client.phone)).get('/me')).body.billLetter;
+    const newLetter = async () =>
+      (await (await server.signedIn(owner.client.phone)).get('/me')).body
+        .billLetter;
     const beforeRestore = await newLetter();
     await owner.sync();
     restore();

@@ -36,9 +36,9 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await draw('offline', clerk);
   await editLatestGave(phone, '500');
   await clerk.set({airplane: false});
-  await clerk.sees(t('sync.conflictNotice'));
+  await clerk.sees(t('sync.conflictTitle'));
   await draw('conflict-notice', clerk);
-  await clerk.tap(t('sync.conflictNotice'));
+  await clerk.tap(t('sync.conflictTitle'));
   await draw('conflict', clerk);
 
   await clerk.set({airplane: true, clockOffset: 3 * HOUR});

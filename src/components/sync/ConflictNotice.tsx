@@ -12,7 +12,7 @@ export function ConflictNotice({entryId}: {entryId: string}): ReactNode {
     <Notice
       wash="late"
       icon={GitCompareArrows}
-      text={t('sync.conflictNotice')}
+      text={t('sync.conflictTitle')}
       onPress={() => navigate('Conflict', {entryId})}
     />
   );

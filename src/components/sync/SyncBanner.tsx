@@ -11,9 +11,13 @@ import {useOpenShop} from '@/hooks/useBooks';
 import {SyncContext, useSyncStatus} from '@/hooks/useSync';
 import {useWords} from '@/hooks/useWords';
 import {Icon, type Glyph} from '../ui/Icon';
+import {WASHES} from '../ui/Notice';
 import {Text} from '../ui/Text';
 
-/** The strips above every screen of the shop. With nothing to say, and before sign-in, it draws nothing. */
+const STRIP =
+  'mx-5 mb-2 flex-row items-center gap-2 rounded-xl border px-3 py-1.5';
+
+/** The strips under the header of every screen of the shop. With nothing to say, and before sign-in, it draws nothing. */
 export function SyncBanner(): ReactNode {
   return useContext(SyncContext) && <Strips />;
 }
@@ -63,9 +67,7 @@ function Strips(): ReactNode {
 
 function Strip({icon, text}: {icon: Glyph; text: string}): ReactNode {
   return (
-    <View
-      aria-live="polite"
-      className="flex-row items-center gap-2 border-b border-late-border bg-late-wash px-5 py-1.5">
+    <View aria-live="polite" className={`${STRIP} ${WASHES.late.box}`}>
       <Icon glyph={icon} tone="late" size={16} />
       <Text size="label" tone="late" className="flex-1">
         {text}
@@ -81,7 +83,7 @@ function RefusedStrip({count}: {count: number}): ReactNode {
     <Pressable
       role="button"
       onPress={() => navigate('Backup')}
-      className="min-h-11 flex-row items-center gap-2 border-b border-bad-border bg-bad-wash px-5 py-1.5 active:opacity-70">
+      className={`${STRIP} ${WASHES.bad.box} min-h-11 active:opacity-70`}>
       <Icon glyph={CloudAlert} tone="error" size={16} />
       <Text size="label" tone="error" className="flex-1">
         {t('sync.refused', {count})}

@@ -34,8 +34,8 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={{flex: 1}}>
       <View className="flex-1 bg-ground" style={{paddingTop: insets.top}}>
-        <SyncBanner />
         {title !== undefined && <Header title={title} {...header} />}
+        <SyncBanner />
         {fixed ? (
           <View className="flex-1">{children}</View>
         ) : (

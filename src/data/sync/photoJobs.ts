@@ -34,7 +34,10 @@ export async function forgetAttachments(
   const rows = await (
     entryIds ? all.where('entryId', 'in', entryIds) : all
   ).execute();
-  await tx.deleteFrom('versions').where('recordId', 'in', anyOf(rows.map(row => row.id))).execute();
+  await tx
+    .deleteFrom('versions')
+    .where('recordId', 'in', anyOf(rows.map(row => row.id)))
+    .execute();
   await queuePhotos(
     tx,
     'remove',
