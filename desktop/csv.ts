@@ -4,9 +4,9 @@ import type {Cell, Listing} from '@documents/reports/view';
 import {tidyLine} from '@domain/text';
 
 function fieldOf({text, value}: Cell, isVoid = false): string | number {
+  if (typeof value !== 'number') return tidyLine(value ?? text);
   // A void entry's amounts would spoil a column's sum.
-  if (isVoid && typeof value === 'number') return '';
-  return value ?? tidyLine(text);
+  return isVoid ? '' : value;
 }
 
 function linesOf({columns, rows, total}: Listing): (string | number)[][] {

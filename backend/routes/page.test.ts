@@ -1,4 +1,6 @@
+import {scratchDatabase} from '@dev/scratchDatabase';
 import {serverOn} from '@test/support/server';
+import {settingsFor, startServerProcess} from '@test/support/serverProcess';
 
 const server = serverOn('memory');
 
@@ -20,4 +22,19 @@ test('a browser that has the script is not sent it again', async () => {
 
 test("only the page's bundled files are served", async () => {
   expect((await fetch(`${server.url}/page/main.tsx`)).status).toBe(404);
+});
+
+test('`npm run server` serves the page with no build step', async () => {
+  const database = await scratchDatabase();
+  const real = await startServerProcess(
+    settingsFor(database.url, new URL(server.url).port),
+  );
+  try {
+    expect(await (await fetch(`${real.url}/page/main.js`)).text()).toContain(
+      'Open your books on this computer',
+    );
+  } finally {
+    await real.kill();
+    await database.drop();
+  }
 });

@@ -36,7 +36,7 @@ function PaperDialog({
     );
     inside.document.documentElement.replaceWith(parsed.documentElement);
     // A phone sets the paper's size itself. A browser may start on Letter, which is shorter.
-    inside.document.styleSheets[0].insertRule('@page { size: A4 }');
+    inside.document.querySelector('style')?.append('@page { size: A4 }');
   }
 
   const print = (

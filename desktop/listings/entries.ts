@@ -11,6 +11,18 @@ import {
 import type {Books} from '../books';
 import {paged, type PagedListing} from './paged';
 
+const LONGEST_SUBJECT = 120;
+
+/** A long note is cut short in a row. A spreadsheet, and the entry's own view, have it whole. */
+function subjectCell(subject: string): Cell {
+  const letters = [...subject];
+  if (letters.length <= LONGEST_SUBJECT) return {text: subject};
+  return {
+    text: `${letters.slice(0, LONGEST_SUBJECT).join('')}…`,
+    value: subject,
+  };
+}
+
 /** Every listing of entries starts with when, what and with whom. */
 export function entryColumns(
   {t}: Books,
@@ -43,12 +55,12 @@ export function entryRow(
     behind: {kind: 'entry', id: entry.id},
     cells: [
       dayCell(books, entry.date),
-      {
-        text: format.parts(
+      subjectCell(
+        format.parts(
           entrySubject(entry, t),
           entry.twinPhone && format.phone(entry.twinPhone),
         ),
-      },
+      ),
       {text: details},
       ...figures,
     ],

@@ -16,9 +16,17 @@ caption {
 
 th,
 td {
-  padding: 11px 20px;
+  padding: 11px 12px;
   text-align: start;
   white-space: nowrap;
+}
+
+tr > :first-child {
+  padding-inline-start: 20px;
+}
+
+tr > :last-child {
+  padding-inline-end: 20px;
 }
 
 th {

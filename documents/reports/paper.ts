@@ -25,7 +25,10 @@ function tableOf(
       if (cell.text === '') return NOTHING;
       const style: TextStyle =
         cell.tone === 'late' ? {bold: true, tone: 'late'} : {bold};
-      return columns[at].look === 'end'
+      const {look} = columns[at];
+      // A phone number or a unit has nowhere to break.
+      const staysWhole = look === 'end' || (!look && !cell.text.includes(' '));
+      return staysWhole
         ? figure(cell.text, style)
         : text(typed(cell.text), style);
     });

@@ -1,6 +1,5 @@
 import axe from 'axe-core';
 
-import {printPdf} from '@dev/printPdf';
 import {tourDesktop} from '@dev/screenshots/desktopTour';
 import {expect, test} from '@test/support/desktopJourney';
 import {logoPng} from '@test/support/logoPng';
@@ -9,13 +8,14 @@ import {openShop} from '@test/support/shop';
 import {workedMonth} from '@test/support/workedMonth';
 import {save} from '@/data/save';
 
-/** Prints the document that the preview shows, and reads it. */
+/** Prints the document that the preview shows, and reads each page. */
 async function printed({page}) {
   const paper = page.frameLocator('iframe');
   await paper.locator('.page').first().waitFor();
-  const html = await page.frames()[1].content();
-  return (await pdfPages(await printPdf(page.context().browser(), html))).join(
-    ' ',
+  const printer = await page.context().browser().newPage();
+  await printer.setContent(await page.frames()[1].content());
+  return pdfPages(
+    await printer.pdf({preferCSSPageSize: true}).finally(() => printer.close()),
   );
 }
 
@@ -94,15 +94,20 @@ test("a statement prints under the shop's letterhead", async ({
 }) => {
   await show(await workedMonth());
   await computer.click('Parties', 'Bilal', 'Statement PDF');
-  expect(await printed(computer)).toContain(
-    'You owe Noor General Store Rs 2,350',
+  expect(await printed(computer)).toContainEqual(
+    expect.stringContaining('You owe Noor General Store Rs 2,350'),
   );
 });
 
-test('a report exports to a PDF', async ({computer, show}) => {
+test('a short report prints on one sheet, whatever paper the browser starts on', async ({
+  computer,
+  show,
+}) => {
   await show(await workedMonth());
   await computer.click('Reports', 'Stock valuation', 'Export PDF');
-  expect(await printed(computer)).toContain('Stock value Rs 12,078.44');
+  expect(await printed(computer)).toEqual([
+    expect.stringContaining('Stock value Rs 12,078.44'),
+  ]);
 });
 
 test('a bill is found by its party and an item on it', async ({
@@ -148,6 +153,17 @@ test('in a CSV, names stay text, amounts stay numbers, and Urdu is marked as UTF
   expect(await computer.exportCsv()).toContain('"Other money out",-15000\r\n');
 });
 
+test("a void bill adds nothing to a CSV's columns", async ({
+  computer,
+  show,
+}) => {
+  await show(await workedMonth());
+  await computer.click('Bills');
+  expect(await computer.exportCsv()).toMatch(
+    /"2026-12-18","Bilal","Bill A-\d+ · Void","","",""/,
+  );
+});
+
 test('a name is never markup', async ({computer, show}) => {
   const name = '<b>Ali</b> & <i>Sons</i>';
   const shop = await openShop();
@@ -155,7 +171,7 @@ test('a name is never markup', async ({computer, show}) => {
   await show(shop);
   await computer.click('Parties', name, 'Statement PDF');
   await computer.sees(`${name} owes you`);
-  expect(await printed(computer)).toContain(name);
+  expect(await printed(computer)).toContainEqual(expect.stringContaining(name));
 });
 
 test("a bill's photo and the shop's logo show", async ({computer, show}) => {
