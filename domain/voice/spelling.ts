@@ -53,12 +53,13 @@ export function scriptOf(word: string): Script {
   return /^[\u0980-\u09FF]/.test(word) ? 'bengali' : 'roman';
 }
 
-/** Writers differ over long vowels and doubled letters: "hazaar" is "hazar", and "pachees" is "pachis". */
+/** Writers differ over long vowels, doubled letters and Urdu's two h's: "hazaar" is "hazar", and "pachees" is "pachis". */
 export function looseSpelling(word: string): string {
   return word
     .replace(/ee/g, 'i')
     .replace(/oo/g, 'u')
     .replace(/w/g, 'v')
+    .replace(/ھ/g, 'ہ')
     .replace(/ई/g, 'इ')
     .replace(/[टठ]्ठ/g, 'ठ')
     .replace(/([a-z])\1/g, '$1');
