@@ -23,7 +23,7 @@ async function start(): Promise<void> {
   );
   for (const {phone, who} of Object.values(LOGINS))
     console.log(`  ${formatPhone(phone)}  ${who}`);
-  console.log(`\nServer: ${server.url}\n`);
+  console.log(`\nServer and desktop page: ${server.url}\n`);
 
   const metro = runExpo(
     ['start', 'dev', '--web', '--port', PREVIEW_PORT],

@@ -119,6 +119,29 @@ export function replayStock(
   return days;
 }
 
+export interface StockStep {
+  move: StockMove;
+  before: Quantity;
+  after: Quantity;
+}
+
+/** The quantity before and after each move, in the order that they count. */
+export function stockSteps(
+  start: Stock,
+  moves: StockMove[],
+  timeZone: string,
+): StockStep[] {
+  const ordered = replayStock(start, moves, timeZone).flatMap(day => day.moves);
+  const steps: StockStep[] = [];
+  let stock = start;
+  for (const move of ordered) {
+    const before = stock.qty;
+    stock = stockAfter(stock, move);
+    steps.push({move, before, after: stock.qty});
+  }
+  return steps;
+}
+
 /** Negative stock is worth nothing. */
 export function stockValue({qty, avgCost}: Stock): Paisa {
   return qty > 0 ? Math.round((qty * avgCost) / ONE_UNIT) : 0;

@@ -4,13 +4,7 @@ import {printedLines} from '@domain/accountRows';
 import {unitsIn} from '@domain/ledger';
 import type {Entry, Item} from '@domain/records';
 import type {ValuedItem} from '@domain/reports/stock';
-import {
-  openingStock,
-  replayStock,
-  stockAfter,
-  stockLevel,
-  stockMoves,
-} from '@domain/stock';
+import {openingStock, stockLevel, stockMoves, stockSteps} from '@domain/stock';
 import type {Books} from '../books';
 import {entryColumns, entryRow} from './entries';
 import {paged, type PagedListing} from './paged';
@@ -65,20 +59,14 @@ export function stockMovesListing(
     .flatMap(stockMoves)
     .filter(move => move.itemId === item.id);
 
-  let stock = openingStock(item);
-  const steps = replayStock(stock, moves, ledger.shop.timeZone)
-    .flatMap(day => day.moves)
-    .map(move => {
-      const before = stock.qty;
-      stock = stockAfter(stock, move);
-      return {
-        entry: byId[move.id],
-        lineNo: move.lineNo,
-        change: stock.qty - before,
-        left: stock.qty,
-      };
-    });
-
+  const steps = stockSteps(openingStock(item), moves, ledger.shop.timeZone).map(
+    ({move, before, after}) => ({
+      entry: byId[move.id],
+      lineNo: move.lineNo,
+      change: after - before,
+      left: after,
+    }),
+  );
   const columns = entryColumns(
     books,
     t('paper.rate'),

@@ -1,7 +1,7 @@
-/** `npm run screenshots [-- --only parties,home --languages en,ur --size 360x640]` */
+/** `npm run screenshots [-- --only parties,home --languages en,ur --size 360x640 --large-text]` */
 import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {chromium, type Browser} from '@playwright/test';
+import {chromium, type Browser, type Page} from '@playwright/test';
 
 import {LANGUAGES} from '@domain/languages';
 import {chromiumOptions} from '../chromium';
@@ -12,12 +12,14 @@ import {tourDesktop} from './desktopTour';
 import {printPapers} from './papers';
 import {printReports} from './reportPapers';
 import {runTour} from './runTour';
+import {screenFaults} from './screenFaults';
 import type {Tour} from './tour';
 
 const {values: options} = parseArgs({
   options: {
     only: {type: 'string'},
     languages: {type: 'string'},
+    'large-text': {type: 'boolean'},
     size: {type: 'string', default: '390x844'},
   },
 });
@@ -28,6 +30,15 @@ const isAskedFor = (name: string, list?: string): boolean =>
 const languages = LANGUAGES.filter(language =>
   isAskedFor(language, options.languages),
 );
+
+/** Also fails the run if text overflows or axe-core finds a serious fault. */
+async function drawScreen(page: Page, name: string): Promise<void> {
+  await page.screenshot({path: path.join(ROOT, 'screenshots', `${name}.png`)});
+  for (const fault of await screenFaults(page)) {
+    console.error(`${name}: ${fault}`);
+    process.exitCode = 1;
+  }
+}
 
 async function drawPhone(browser: Browser): Promise<void> {
   const tours = modulesIn<{tour: Tour}>(path.join(__dirname, 'tours')).filter(
@@ -46,11 +57,9 @@ async function drawPhone(browser: Browser): Promise<void> {
           previewUrl: preview.url,
           language,
           viewport: {width, height},
-          async onScreen(screen, {page}) {
-            await page.screenshot({
-              path: path.join(ROOT, 'screenshots', language, `${screen}.png`),
-            });
-          },
+          onScreen: (screen, {page}) =>
+            drawScreen(page, `${language}/${screen}`),
+          largeText: options['large-text'],
         }),
       ),
     );

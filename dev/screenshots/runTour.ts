@@ -11,6 +11,7 @@ export interface Setting {
   previewUrl: string;
   language: Language;
   viewport: ViewportSize;
+  largeText?: boolean;
   /** Called at each screen of the tour. */
   onScreen(name: string, phone: Phone): Promise<void>;
 }
@@ -18,9 +19,15 @@ export interface Setting {
 /** Long enough for a sheet or a dialog to come to rest. */
 const SETTLE_MS = 500;
 
+/** Text at 130%. A browser has no font scale, so each of the app's sizes is restated. */
+const LARGE_TEXT = [11, 12, 13, 14, 16, 18, 21, 24, 28, 36]
+  .map(size => `.text-\\[${size}px\\] {font-size: ${size * 1.3}px}`)
+  .concat('input {zoom: 1.3; min-height: 42px !important}')
+  .join('\n');
+
 export async function runTour(
   tour: Tour,
-  {browser, previewUrl, language, viewport, onScreen}: Setting,
+  {browser, previewUrl, language, viewport, largeText, onScreen}: Setting,
 ): Promise<void> {
   const server = await startDevServer();
   await addSampleShop(server);
@@ -32,6 +39,8 @@ export async function runTour(
       server,
     );
     phones.push(phone);
+    if (largeText)
+      phone.page.on('load', page => page.addStyleTag({content: LARGE_TEXT}));
     await phone.launch(previewUrl);
     await phone.chooseLanguage(language);
     return phone;

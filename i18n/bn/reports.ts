@@ -43,5 +43,4 @@ export const reports: Messages['reports'] = {
   exportPdf: 'PDF বানান',
   opening: 'শুরুতে',
   closing: 'শেষে',
-  dates: 'তারিখ',
 };

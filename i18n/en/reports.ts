@@ -42,5 +42,4 @@ export const reports = {
   exportPdf: 'Export PDF',
   opening: 'Opening',
   closing: 'Closing',
-  dates: 'Dates',
 };

@@ -43,5 +43,4 @@ export const reports: Messages['reports'] = {
   exportPdf: 'PDF बनाएँ',
   opening: 'शुरू में',
   closing: 'आख़िर में',
-  dates: 'तारीख़ें',
 };

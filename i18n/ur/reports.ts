@@ -43,5 +43,4 @@ export const reports: Messages['reports'] = {
   exportPdf: 'PDF بنائیں',
   opening: 'شروع میں',
   closing: 'آخر میں',
-  dates: 'تاریخیں',
 };

@@ -4,8 +4,7 @@ import type {Quantity} from '@domain/quantity';
 import type {NamedEntry} from '@domain/records';
 import {
   openingStock,
-  replayStock,
-  stockAfter,
+  stockSteps,
   type Stock,
   type StockMove,
 } from '@domain/stock';
@@ -29,12 +28,6 @@ export interface StockHistoryRow {
   qty: Quantity;
 }
 
-interface StockStep {
-  move: StockMove;
-  before: Quantity;
-  after: Quantity;
-}
-
 /** An item's stock as a day began. */
 async function readStockBefore(
   db: Db,
@@ -50,22 +43,6 @@ async function readStockBefore(
     .limit(1)
     .executeTakeFirst();
   return lastClosing ?? openingStock(await readRecord(db, 'items', itemId));
-}
-
-function stepsOf(
-  start: Stock,
-  moves: StockMove[],
-  timeZone: string,
-): StockStep[] {
-  const ordered = replayStock(start, moves, timeZone).flatMap(day => day.moves);
-  const steps: StockStep[] = [];
-  let stock = start;
-  for (const move of ordered) {
-    const before = stock.qty;
-    stock = stockAfter(stock, move);
-    steps.push({move, before, after: stock.qty});
-  }
-  return steps;
 }
 
 /**
@@ -99,7 +76,7 @@ export function readStockHistory(
     );
     const entryById = new Map(entries.map(entry => [entry.id, entry]));
 
-    const rows = stepsOf(start, moves, books.timeZone)
+    const rows = stockSteps(start, moves, books.timeZone)
       .map(({move, before, after}) => ({
         entry: entryById.get(move.id) ?? null,
         lineNo: move.lineNo,
@@ -138,7 +115,7 @@ export function readQtyBeforeCount(
       unitCost: 0,
     };
     const start = await readStockBefore(db, itemId, date);
-    const [own] = stepsOf(start, [...others, count], books.timeZone).filter(
+    const [own] = stockSteps(start, [...others, count], books.timeZone).filter(
       step => step.move === count,
     );
     return own.before;

@@ -72,7 +72,7 @@ test("the phone and its PDFs give the worked month's figures, for both days", as
       'Madina Traders 11,600 4,340 – – 4,340 15,940',
     ],
   });
-  await phone.tap('Dates');
+  await phone.tap('Choose dates');
   await phone.pickDay('To', '2026-12-15');
   await check('Credit ageing', {
     screen: [
@@ -136,7 +136,7 @@ test("Share statement in the ageing report goes to the party's chat", async ({
 test('dates that run backwards get a message and no report', async ({
   phone,
 }) => {
-  await phone.tap('Reports', 'Dates');
+  await phone.tap('Reports', 'Choose dates');
   await phone.pickDay('To', '2020-01-01');
   await phone.sees("The last day can't be before the first");
   await phone.doesNotSee('Cash flow');

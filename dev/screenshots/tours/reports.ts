@@ -39,7 +39,7 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
     `${t('reports.balances')}…`,
   );
   await draw('report-largest', other);
-  await other.tap(t('common.back'), t('reports.dates'));
+  await other.tap(t('common.back'), t('statements.dates'));
   await other.pickDay(t('statements.to'), '2020-01-01');
   await draw('reports-dates', other);
 };

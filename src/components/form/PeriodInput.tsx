@@ -31,7 +31,7 @@ export function PeriodInput<Name extends string>({
     <View className="gap-1">
       <Chips<Name | 'dates'>
         label={t('statements.period')}
-        choices={[...named, {value: 'dates', label: t('reports.dates')}]}
+        choices={[...named, {value: 'dates', label: t('statements.dates')}]}
         value={typeof choice === 'string' ? choice : 'dates'}
         onChange={chosen => onChange(chosen === 'dates' ? period : chosen)}
       />

@@ -1,14 +1,18 @@
 import Languages from 'lucide-react-native/icons/languages';
 import {useMemo, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 
 import {wordingFor} from '@documents/wording';
 import {LANGUAGE_NAMES, type Language} from '@domain/languages';
 import {statementOf, type StatementSource} from '@domain/statement';
 import {
+  PERIOD_NAMES,
   periodFor,
   USUAL_PERIOD,
   type PeriodChoice,
+  type PeriodName,
 } from '@domain/statementPeriods';
+import {PeriodInput} from '@/components/form/PeriodInput';
 import {StaleBooksNotice} from '@/components/sync/StaleBooksNotice';
 import {LanguageSheet} from '@/components/ui/LanguageSheet';
 import {PillButton} from '@/components/ui/PillButton';
@@ -21,7 +25,6 @@ import {useTask} from '@/hooks/useTask';
 import {useLanguage, useWords} from '@/hooks/useWords';
 import type {ScreenProps} from '@/navigation/routes';
 import {PaperPreview} from '../components/PaperPreview';
-import {PeriodPicker} from '../components/PeriodPicker';
 import {ShareButtons} from '../components/ShareButtons';
 
 export function StatementScreen({route}: ScreenProps<'Statement'>): ReactNode {
@@ -66,7 +69,17 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
   const picker = (
     <>
       <StaleBooksNotice />
-      <PeriodPicker choice={choice} period={period} onChange={setChoice} />
+      <View className="px-5 pb-2">
+        <PeriodInput<PeriodName>
+          named={PERIOD_NAMES.map(value => ({
+            value,
+            label: t(`statements.${value}`),
+          }))}
+          choice={choice}
+          period={period}
+          onChange={setChoice}
+        />
+      </View>
     </>
   );
   return (
