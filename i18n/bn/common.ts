@@ -10,7 +10,7 @@ export const common: Messages['common'] = {
   close: 'বন্ধ করুন',
   back: 'পিছনে',
   done: 'হয়ে গেছে',
-  edit: 'সংশোধন',
+  edit: 'বদলান',
   add: 'যোগ করুন',
   change: 'বদলান',
   remove: 'সরান',

@@ -2,10 +2,10 @@ import type {Messages} from '../messages';
 
 export const entry: Messages['entry'] = {
   account: 'খাতা',
-  partPaid: 'আংশিক জমা',
+  partPaid: 'কিছু শোধ',
   subtotal: 'ছাড়ের আগে',
-  paid: 'জমা',
-  party: 'পার্টি',
+  paid: 'শোধ',
+  party: 'খাতা',
   item: 'পণ্য',
   billNo: 'বিল নম্বর',
   reference: 'রেফারেন্স নম্বর',

@@ -1,10 +1,10 @@
 import type {Messages} from '../messages';
 
 export const items: Messages['items'] = {
-  unit: 'একক',
+  unit: 'ইউনিট',
   unitPlaceholder: 'লিখুন বা নিচ থেকে বাছুন',
   commonUnits: 'কেজি,পিস,লিটার,প্যাকেট,ডজন,বস্তা,বাক্স,মিটার',
-  salePrice: 'বিক্রির দাম',
+  salePrice: 'বিক্রির দর',
   add: 'নতুন পণ্য',
   edit: 'পণ্য বদলান',
   saved: '{{name}} সেভ হয়েছে',
@@ -18,7 +18,7 @@ export const items: Messages['items'] = {
   emptyTitle: 'এখনও কোনো পণ্য নেই',
   emptyBody:
     'যা বেচেন তা লিখে রাখুন, প্রতি বিলের সঙ্গে স্টক ও কেনা দামের হিসাব নিজেই চলবে।',
-  sellsAt: 'দাম {{amount}}',
+  sellsAt: 'দর {{amount}}',
   costs: 'গড় কেনা {{amount}}',
   atPrice: 'দর {{amount}}',
   running: 'স্টক {{quantity}}',
@@ -26,8 +26,8 @@ export const items: Messages['items'] = {
   averageCost: 'গড় কেনা দাম',
   stockValue: 'স্টকের মূল্য',
   openingStock: 'শুরুর স্টক',
-  openingCost: 'একক প্রতি কেনা দাম',
-  openingHint: 'এখন কতটা আছে, আর এক একক কত দামে কেনা।',
+  openingCost: 'এক ইউনিটের কেনা দাম',
+  openingHint: 'এখন কতটা আছে, আর এক ইউনিট কত দামে কেনা।',
   savedOpeningHint: 'প্রথম বিলের আগে যা ছিল। আজকের স্টক ঠিক করতে হলে গুনে নিন।',
   costEmpty: 'কেনা দাম লিখুন, না জানলে 0',
   lowStockAt: 'কম স্টকের সীমা',

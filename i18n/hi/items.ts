@@ -1,13 +1,13 @@
 import type {Messages} from '../messages';
 
 export const items: Messages['items'] = {
-  unit: 'इकाई',
+  unit: 'यूनिट',
   unitPlaceholder: 'लिखें या नीचे से चुनें',
   commonUnits: 'किलो,नग,लीटर,पैकेट,दर्जन,बोरी,डिब्बा,मीटर',
   salePrice: 'बेचने का रेट',
   add: 'नई चीज़',
   edit: 'चीज़ में बदलाव',
-  saved: '{{name}} सेव हुआ',
+  saved: 'सेव हो गया: {{name}}',
   search: 'चीज़ खोजें',
   low: 'स्टॉक कम',
   negative: 'शून्य से कम',
@@ -26,8 +26,8 @@ export const items: Messages['items'] = {
   averageCost: 'औसत लागत',
   stockValue: 'स्टॉक की कीमत',
   openingStock: 'शुरू का स्टॉक',
-  openingCost: 'प्रति इकाई लागत',
-  openingHint: 'अभी कितना माल है, और एक इकाई कितने की पड़ी।',
+  openingCost: 'एक यूनिट की लागत',
+  openingHint: 'अभी कितना स्टॉक है, और एक यूनिट कितने की पड़ी।',
   savedOpeningHint: 'जो पहले बिल से पहले था। आज का स्टॉक ठीक करना हो तो उसे गिन लें।',
   costEmpty: 'लागत लिखें, पता न हो तो 0',
   lowStockAt: 'कम स्टॉक की सीमा',

@@ -3,7 +3,7 @@ import type {Messages} from '../messages';
 export const printing: Messages['printing'] = {
   print: 'प्रिंट',
   receipt: 'रसीद',
-  voidPayment: 'यह भुगतान रद्द हो चुका है।',
+  voidPayment: 'यह लेन-देन रद्द हो चुका है।',
   test: 'टेस्ट प्रिंट',
   testNote: 'लकीरें काग़ज़ पर पूरी आएँ तो चौड़ाई सही है।',
   settings: 'प्रिंटर की सेटिंग',
@@ -46,5 +46,5 @@ export const printing: Messages['printing'] = {
   usbRefused: 'USB की अनुमति नहीं है',
   usbRefusedHelp: 'फिर कोशिश करें, और फ़ोन प्रिंटर के बारे में पूछे तो अनुमति दें।',
   afterBill: 'बिल के बाद बाकी',
-  afterPayment: 'भुगतान के बाद बाकी',
+  afterPayment: 'लेन-देन के बाद बाकी',
 };

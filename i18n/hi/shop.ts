@@ -6,7 +6,7 @@ export const shop: Messages['shop'] = {
   name: 'दुकान का नाम',
   phone: 'दुकान का फ़ोन',
   address: 'पता',
-  currency: 'मुद्रा',
+  currency: 'करेंसी',
   logo: 'लोगो',
   addLogo: 'लोगो लगाएँ',
   changeLogo: 'लोगो बदलें',

@@ -10,7 +10,7 @@ export const dealings: Messages['dealings'] = {
   goodsHint: 'یہ حساب پر چھپے گا',
   reference: 'چیک یا ٹرانزیکشن نمبر',
   privateNote: 'اپنا نوٹ',
-  discountTooLarge: 'رعایت بقایا سے زیادہ نہیں ہو سکتی',
+  discountTooLarge: 'رعایت باقی سے زیادہ نہیں ہو سکتی',
   changeParty: 'دوسرے کھاتے میں ڈالیں',
   saved: '{{name}} کے کھاتے میں {{amount}} لکھ دیے',
 };

@@ -8,7 +8,7 @@ export const photos: Messages['photos'] = {
   title: 'تصویریں',
   photo: 'کاغذ کی تصویر',
   add: 'تصویر لگائیں',
-  addHint: 'کاغذی بل یا رسید اس اندراج کے ساتھ رکھیں',
+  addHint: 'کاغذی بل یا رسید اس انٹری کے ساتھ رکھیں',
   added: 'تصویر لگ گئی',
   open: 'تصویر {{number}} کھولیں',
   retake: 'دوبارہ لیں',
@@ -18,7 +18,7 @@ export const photos: Messages['photos'] = {
   notHereBody:
     'جب یہ فون اور تصویر لینے والا فون انٹرنیٹ سے جڑیں گے تو تصویر خود آ جائے گی۔',
   share: 'بھیجیں',
-  openEntry: 'اندراج کھولیں',
+  openEntry: 'انٹری کھولیں',
   missing_one: '{{count}} تصویر ابھی اس فون پر نہیں آئی',
   missing_other: '{{count}} تصویریں ابھی اس فون پر نہیں آئیں',
   shareRest: 'باقی بھیجیں',

@@ -3,7 +3,7 @@ import type {Messages} from '../messages';
 export const printing: Messages['printing'] = {
   print: 'پرنٹ',
   receipt: 'رسید',
-  voidPayment: 'یہ ادائیگی منسوخ ہو چکی ہے۔',
+  voidPayment: 'یہ لین دین منسوخ ہو چکا ہے۔',
   test: 'ٹیسٹ پرنٹ',
   testNote: 'لکیریں کاغذ پر پوری آئیں تو چوڑائی ٹھیک ہے۔',
   settings: 'پرنٹر کی سیٹنگز',
@@ -47,6 +47,6 @@ export const printing: Messages['printing'] = {
     'سیٹنگز میں اس ایپ کو بلوٹوتھ یا قریبی آلات کی اجازت دیں۔',
   usbRefused: 'یو ایس بی کی اجازت نہیں',
   usbRefusedHelp: 'دوبارہ کوشش کریں، اور فون پرنٹر کا پوچھے تو اجازت دے دیں۔',
-  afterBill: 'بل کے بعد بقایا',
-  afterPayment: 'ادائیگی کے بعد بقایا',
+  afterBill: 'بل کے بعد باقی',
+  afterPayment: 'لین دین کے بعد باقی',
 };

@@ -2,7 +2,7 @@ import type {Messages} from '../messages';
 
 export const search: Messages['search'] = {
   box: 'نام، بل نمبر، رقم، چیز',
-  kind: 'اندراج کی قسم',
+  kind: 'انٹری کی قسم',
   anyKind: 'ہر قسم',
   dates: 'تاریخیں',
   anyDate: 'ہر تاریخ',
@@ -11,7 +11,7 @@ export const search: Messages['search'] = {
   clearFilters: 'فلٹر ہٹائیں',
   emptyTitle: 'ابھی ڈھونڈنے کو کچھ نہیں',
   emptyBody:
-    'کھاتے میں جو بھی لکھیں گے وہ یہاں پارٹی، بل نمبر، رقم، چیز یا نوٹ سے مل جائے گا۔',
+    'جو بھی لکھیں گے وہ یہاں نام، بل نمبر، رقم، چیز یا نوٹ سے مل جائے گا۔',
   documents: 'کاغذات',
   whose: 'کس کے کاغذات',
   everyone: 'سب سپلائر اور گاہک',
