@@ -9,11 +9,11 @@ import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import type {PhotoSize, PhotoSource} from '@/services/photos';
 import {showFailure} from '@/store/toast';
-import {RowGroup} from '../ui/Card';
-import {MenuRow} from '../ui/MenuRow';
 import {Notice} from '../ui/Notice';
 import {TextButton} from '../ui/TextButton';
 import {keepPhoto} from './keepPhoto';
+import {View} from 'react-native';
+import {Button} from '../ui/Button';
 
 interface Props {
   sizes: PhotoSize[];
@@ -47,18 +47,20 @@ export function PhotoSources({sizes, onKept}: Props): ReactNode {
         </Notice>
       )}
       {pick.busy && <Notice icon={Hourglass} text={t('photos.preparing')} />}
-      <RowGroup>
-        <MenuRow
+      <View className="gap-2">
+        <Button
+          look={refused ? 'secondary' : 'primary'}
           icon={Camera}
           label={t('photos.take')}
           onPress={() => pick.run('camera')}
         />
-        <MenuRow
+        <Button
+          look={refused ? 'primary' : 'secondary'}
           icon={Images}
           label={t('photos.choose')}
           onPress={() => pick.run('gallery')}
         />
-      </RowGroup>
+      </View>
     </>
   );
 }

@@ -3,22 +3,11 @@ import {useMemo} from 'react';
 
 import {reportView} from '@documents/reports';
 import type {ReportView} from '@documents/reports/view';
-import {wordingFor, type Wording} from '@documents/wording';
 import type {Period} from '@domain/days';
 import type {ReportName} from '@domain/reports';
 import {readReport} from '@/data/reports';
-import {useOpenShop} from '@/hooks/useBooks';
 import {useRead, type Reading} from '@/hooks/useRead';
-import {useLanguage} from '@/hooks/useWords';
-
-export function useWording(): Wording {
-  const {shop, today} = useOpenShop();
-  const language = useLanguage();
-  return useMemo(
-    () => wordingFor(language, shop, today),
-    [language, shop, today],
-  );
-}
+import {useWording} from '@/hooks/useWording';
 
 /** A report in the app's language. It is read only while its screen shows, so that it never slows a sale. */
 export function useReport(

@@ -1,4 +1,3 @@
-import {isBill} from '@domain/entries';
 import type {Paisa} from '@domain/money';
 import type {Format} from '@i18n/format';
 import type {Translate} from '@i18n/translate';
@@ -11,11 +10,12 @@ interface Effects {
   partyName: string | null;
   /** Null when no money moves. */
   walletName: string | null;
+  offersItems: boolean;
 }
 
 /** What saving would do, as a sentence each. */
 export function outcomeWords(
-  {kind, total, partyName, walletName}: Effects,
+  {kind, total, partyName, walletName, offersItems}: Effects,
   t: Translate,
   format: Format,
 ): Record<'balance' | 'wallet' | 'stock', string> {
@@ -33,6 +33,6 @@ export function outcomeWords(
             amount,
             name: walletName,
           }),
-    stock: t(isBill(kind) ? 'scanner.stockIfItems' : 'scanner.stockSame'),
+    stock: t(offersItems ? 'scanner.stockIfItems' : 'scanner.stockSame'),
   };
 }

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 
 import {RowGroup} from '@/components/ui/Card';
-import {Icon} from '@/components/ui/Icon';
+import {FigureRow} from '@/components/ui/FigureRow';
+import {IconDisc} from '@/components/ui/IconDisc';
 import {Text} from '@/components/ui/Text';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
@@ -24,15 +24,11 @@ export function BackupPromises(): ReactNode {
   return (
     <RowGroup>
       {promises.map(({icon, title, body}) => (
-        <View key={title} className="flex-row gap-3 p-4">
-          <Icon glyph={icon} tone="accent" />
-          <View className="flex-1 gap-0.5">
-            <Text size="strong">{title}</Text>
-            <Text size="caption" tone="muted">
-              {body}
-            </Text>
-          </View>
-        </View>
+        <FigureRow key={title} before={<IconDisc icon={icon} />} title={title}>
+          <Text size="caption" tone="muted">
+            {body}
+          </Text>
+        </FigureRow>
       ))}
     </RowGroup>
   );

@@ -1,14 +1,12 @@
 import Monitor from 'lucide-react-native/icons/monitor';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 
 import type {LinkedDesktop} from '@domain/desktopSessions';
 import type {Member} from '@domain/members';
 import {revokeDesktop} from '@/api/desktop';
+import {DeviceRow} from '@/components/staff/DeviceRow';
 import {useMemberName} from '@/components/staff/useMembers';
-import {IconDisc} from '@/components/ui/IconDisc';
-import {Text} from '@/components/ui/Text';
-import {TextButton} from '@/components/ui/TextButton';
+import {Notice} from '@/components/ui/Notice';
 import {useApi} from '@/hooks/useApi';
 import {useFormat} from '@/hooks/useBooks';
 import {useServerRefresh} from '@/hooks/useServerRead';
@@ -30,10 +28,20 @@ export function DesktopRow({session, clerk}: Props): ReactNode {
   const nameOf = useMemberName();
   const refresh = useServerRefresh();
 
+  const title = format.parts(
+    session.browser ?? t('linking.unknownBrowser'),
+    session.system,
+  );
+  const facts = [
+    ...(clerk ? [t('linking.forMember', {name: nameOf(clerk)})] : []),
+    t('linking.lastUsed', {when: format.moment(session.lastUsedAt)}),
+  ];
+
   const revoking = useTask(async () => {
     const sure = await ask({
       title: t('linking.revokeTitle'),
       message: t('linking.revokeBody'),
+      detail: <Notice icon={Monitor} text={[title, ...facts].join('\n')} />,
       yes: t('linking.revoke'),
       danger: true,
     });
@@ -44,29 +52,11 @@ export function DesktopRow({session, clerk}: Props): ReactNode {
   });
 
   return (
-    <View className="flex-row items-center gap-3 px-4 py-3">
-      <IconDisc icon={Monitor} />
-      <View className="flex-1 gap-0.5">
-        <Text size="strong">
-          {format.parts(
-            session.browser ?? t('linking.unknownBrowser'),
-            session.system,
-          )}
-        </Text>
-        {clerk && (
-          <Text size="label" tone="label" numberOfLines={2}>
-            {t('linking.forMember', {name: nameOf(clerk)})}
-          </Text>
-        )}
-        <Text size="caption" tone="muted">
-          {t('linking.lastUsed', {when: format.moment(session.lastUsedAt)})}
-        </Text>
-      </View>
-      <TextButton
-        tone="bad"
-        label={t('linking.revoke')}
-        onPress={revoking.run}
-      />
-    </View>
+    <DeviceRow
+      icon={Monitor}
+      title={title}
+      facts={facts}
+      signOut={{label: t('linking.revoke'), onPress: revoking.run}}
+    />
   );
 }

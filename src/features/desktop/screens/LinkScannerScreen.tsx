@@ -13,6 +13,7 @@ import {Text} from '@/components/ui/Text';
 import {TextButton} from '@/components/ui/TextButton';
 import {useApi} from '@/hooks/useApi';
 import {useOpenShop} from '@/hooks/useBooks';
+import {useClose} from '@/hooks/useClose';
 import {useServerRefresh} from '@/hooks/useServerRead';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
@@ -29,10 +30,10 @@ const ADVICE: Partial<Record<MessageKey, MessageKey>> = {
 
 export function LinkScannerScreen({
   route: {params},
-  navigation,
 }: ScreenProps<'LinkScanner'>): ReactNode {
   const t = useWords();
   const api = useApi();
+  const close = useClose();
   const {shop} = useOpenShop();
   const nameOf = useMemberName();
   const refresh = useServerRefresh();
@@ -65,7 +66,7 @@ export function LinkScannerScreen({
         await refresh();
         showDone(t('linking.linked'));
       }
-      if (navigation.isFocused()) navigation.goBack();
+      close();
     },
     error => setProblem(messageFor(error, 'server.server_error')),
   );

@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {FormProvider, useController, useForm} from 'react-hook-form';
 import {View} from 'react-native';
@@ -12,6 +11,7 @@ import {Chips} from '@/components/ui/Chips';
 import {Screen} from '@/components/ui/Screen';
 import {keepPrinter, type Printer} from '@/data/printer';
 import {useBooks} from '@/hooks/useBooks';
+import {useClose} from '@/hooks/useClose';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useServices} from '@/hooks/useServices';
 import {useTask} from '@/hooks/useTask';
@@ -43,7 +43,7 @@ export function PrinterSettings({
   const t = useWords();
   const books = useBooks();
   const {printers} = useServices();
-  const navigation = useNavigation();
+  const close = useClose();
   const form = useForm({
     resolver: zodResolver(printerSchema),
     defaultValues: asTyped(kept),
@@ -58,8 +58,7 @@ export function PrinterSettings({
 
   function leave(): void {
     allowLeaving();
-    // The user may have gone back already, while it printed.
-    if (navigation.isFocused()) navigation.goBack();
+    close();
   }
 
   const saving = useTask(async (printer: Printer) => {

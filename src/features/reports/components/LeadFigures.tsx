@@ -11,7 +11,7 @@ interface Props {
   dark?: boolean;
 }
 
-/** Two to a line. Of an odd number, the first has a line to itself. */
+/** Two to a line. Of an odd number, the first has a line to itself, and so has each of a pair on the dark card. */
 export function LeadFigures({figures, dark}: Props): ReactNode {
   function toneOf({tone}: LeadFigure): TextTone | undefined {
     if (!dark) return tone;
@@ -21,7 +21,8 @@ export function LeadFigures({figures, dark}: Props): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-y-2">
       {figures.map((figure, at) => {
-        const leads = at === 0 && figures.length % 2 === 1;
+        const leads =
+          figures.length === 2 ? dark : at === 0 && figures.length % 2 === 1;
         return (
           <View
             key={figure.name}

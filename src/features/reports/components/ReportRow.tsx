@@ -8,6 +8,7 @@ import {TextButton} from '@/components/ui/TextButton';
 import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {View} from 'react-native';
+import {Badge} from '@/components/ui/Badge';
 import {Text} from '@/components/ui/Text';
 
 interface Props {
@@ -28,8 +29,10 @@ export function ReportRow({
   const last = row.cells.length - 1;
   const name = row.cells[0].text;
   const {amount = 0, tone} = row.cells[last];
+  // What is past due is also in the buckets, so it does not stand among them.
+  const pastDue = row.cells.find(cell => cell.tone === 'late');
   const parts = row.cells.slice(0, last).flatMap((cell, at) =>
-    cell.amount ? (
+    cell.amount && cell !== pastDue ? (
       <View key={at} accessible>
         <Text size="tag" tone="muted">
           {listing.columns[at].head}
@@ -52,8 +55,16 @@ export function ReportRow({
         underFigure={
           listing.isItemised ? listing.columns[last].head : undefined
         }
-        onPress={onOpen}
-      />
+        onPress={onOpen}>
+        {pastDue?.amount ? (
+          <Badge
+            wash="late"
+            text={t('ledger.amountPastDue', {
+              amount: format.money(pastDue.amount),
+            })}
+          />
+        ) : null}
+      </FigureRow>
       {listing.isItemised && parts.length > 0 && (
         <View className="flex-row flex-wrap gap-x-5 gap-y-2 px-4 py-3">
           {parts}

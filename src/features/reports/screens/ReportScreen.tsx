@@ -21,12 +21,13 @@ import {Screen} from '@/components/ui/Screen';
 import {SectionTitle} from '@/components/ui/SectionTitle';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useServices} from '@/hooks/useServices';
+import {useWording} from '@/hooks/useWording';
 import {LeadFigures} from '../components/LeadFigures';
 import {MovesSheet, type AskedMoves} from '../components/MovesSheet';
 import {ReportChart} from '../components/ReportChart';
 import {ReportRow} from '../components/ReportRow';
 import {REPORTS} from '../reports';
-import {useReport, useWording} from '../useReport';
+import {useReport} from '../useReport';
 
 /** With no row, it is the listing's title. */
 interface Line {

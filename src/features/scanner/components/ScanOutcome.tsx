@@ -23,10 +23,17 @@ interface Props {
   /** Null while no party is chosen. */
   account: {party: Party; balance: Paisa} | null;
   wallets: Wallet[];
+  /** The form offers to add items after saving. */
+  offersItems: boolean;
 }
 
 /** What saving would do to the balance, the wallet and the stock, once enough is filled in to say. */
-export function ScanOutcome({scan, account, wallets}: Props): ReactNode {
+export function ScanOutcome({
+  scan,
+  account,
+  wallets,
+  offersItems,
+}: Props): ReactNode {
   const t = useWords();
   const can = useCan();
   const format = useFormat();
@@ -40,7 +47,11 @@ export function ScanOutcome({scan, account, wallets}: Props): ReactNode {
   const partyName = moved?.party.name ?? null;
   const walletName =
     wallets.find(wallet => wallet.id === walletId)?.name ?? null;
-  const words = outcomeWords({kind, total, partyName, walletName}, t, format);
+  const words = outcomeWords(
+    {kind, total, partyName, walletName, offersItems},
+    t,
+    format,
+  );
 
   return (
     <>

@@ -6,9 +6,9 @@ import {useController} from 'react-hook-form';
 import type {Party} from '@domain/records';
 import {FieldFrame} from '@/components/form/FieldFrame';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
+import {ChosenParty} from '@/components/parties/ChosenParty';
 import {RowGroup} from '@/components/ui/Card';
 import {MenuRow} from '@/components/ui/MenuRow';
-import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {
   billKindOf,
@@ -27,7 +27,6 @@ interface Props {
 /** Whose paper it is. */
 export function ScanParty({control, scan, party}: Props): ReactNode {
   const t = useWords();
-  const format = useFormat();
   const [picking, setPicking] = useState(false);
   const {field, fieldState} = useController({control, name: 'partyId'});
   const kind = kindOf(scan);
@@ -46,23 +45,17 @@ export function ScanParty({control, scan, party}: Props): ReactNode {
       hideLabel
       label={t('entry.party')}
       error={isNeeded ? fieldState.error?.message : undefined}>
-      <RowGroup>
-        <MenuRow
-          icon={UserRound}
-          label={
-            party?.name ??
-            t(billKind ? `bills.choose_${type}` : 'scanner.chooseParty')
-          }
-          detail={
-            party &&
-            format.parts(
-              t(`ledger.${party.type}`),
-              party.phone && format.phone(party.phone),
-            )
-          }
-          onPress={() => setPicking(true)}
-        />
-      </RowGroup>
+      {party ? (
+        <ChosenParty party={party} onChange={() => setPicking(true)} />
+      ) : (
+        <RowGroup>
+          <MenuRow
+            icon={UserRound}
+            label={t(billKind ? `bills.choose_${type}` : 'scanner.chooseParty')}
+            onPress={() => setPicking(true)}
+          />
+        </RowGroup>
+      )}
       {picking && (
         <PartyPicker
           type={type}

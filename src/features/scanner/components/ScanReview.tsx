@@ -8,8 +8,8 @@ import type {AttachmentKind, Wallet} from '@domain/records';
 import {usePhotoUri} from '@/components/photos/usePhotoUri';
 import {ZoomablePhoto} from '@/components/photos/ZoomablePhoto';
 import {Button} from '@/components/ui/Button';
+import {IconButton} from '@/components/ui/IconButton';
 import {Loaded} from '@/components/ui/Loaded';
-import {PillButton} from '@/components/ui/PillButton';
 import {Screen} from '@/components/ui/Screen';
 import {TextButton} from '@/components/ui/TextButton';
 import {readPartyBalance} from '@/data/parties';
@@ -43,6 +43,8 @@ export function ScanReview({storagePath, wallets, onRetake}: Props): ReactNode {
   );
   const scan = form.watch();
   const {partyId} = scan;
+  // Items are added by editing the saved bill.
+  const offersItems = billKindOf(scan) !== null && can('editEntries');
   const reading = useRead(
     ['scanParty', partyId],
     async books =>
@@ -73,7 +75,7 @@ export function ScanReview({storagePath, wallets, onRetake}: Props): ReactNode {
       title={t(choosing ? 'home.scan' : `scanner.paper_${scan.paper}`)}
       subtitle={t('scanner.dragHint')}
       actions={
-        <PillButton
+        <IconButton
           icon={Camera}
           label={t('photos.retake')}
           onPress={onRetake}
@@ -110,8 +112,13 @@ export function ScanReview({storagePath, wallets, onRetake}: Props): ReactNode {
                   party={account?.party}
                   wallets={wallets}
                 />
-                <ScanOutcome scan={scan} account={account} wallets={wallets} />
-                {billKindOf(scan) !== null && can('editEntries') && (
+                <ScanOutcome
+                  scan={scan}
+                  account={account}
+                  wallets={wallets}
+                  offersItems={offersItems}
+                />
+                {offersItems && (
                   <Button
                     look="secondary"
                     icon={ListPlus}

@@ -28,7 +28,7 @@ export function ScanScreen(): ReactNode {
   const sources = <PhotoSources sizes={PAPER_SIZES} onKept={take} />;
   if (storagePath === null)
     return (
-      <Screen title={t('home.scan')}>
+      <Screen title={t('home.scan')} footer={sources}>
         <View className="grow items-center justify-center gap-2 rounded-3xl bg-ink p-5">
           <FramedPaper />
           <Text size="heading" tone="white" className="mt-2 text-center">
@@ -38,7 +38,6 @@ export function ScanScreen(): ReactNode {
             {t('scanner.startBody')}
           </Text>
         </View>
-        {sources}
       </Screen>
     );
 

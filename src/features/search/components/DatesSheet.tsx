@@ -1,15 +1,19 @@
 import {useState, type ReactNode} from 'react';
-import {View} from 'react-native';
 
-import {monthBefore, monthOf, type Period} from '@domain/days';
-import {problem} from '@domain/fields';
-import {DayInput} from '@/components/form/DayField';
+import {PERIOD_WORDS} from '@documents/reports';
+import type {Day, Period} from '@domain/days';
+import {
+  REPORT_PERIODS,
+  reportPeriod,
+  type ReportPeriodName,
+} from '@domain/reports/periods';
+import {PeriodInput} from '@/components/form/PeriodInput';
 import {Button} from '@/components/ui/Button';
-import {RowGroup} from '@/components/ui/Card';
-import {OptionRow} from '@/components/ui/OptionRow';
 import {Sheet} from '@/components/ui/Sheet';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
+
+type Named = ReportPeriodName | 'any';
 
 interface Props {
   /** Undefined for any date. */
@@ -18,51 +22,48 @@ interface Props {
   onClose(): void;
 }
 
+function choiceOf(period: Period | undefined, today: Day): Named | Period {
+  if (!period) return 'any';
+  const name = REPORT_PERIODS.find(each => {
+    const {from, to} = reportPeriod(each, today);
+    return from === period.from && to === period.to;
+  });
+  return name ?? period;
+}
+
+/** A named period is taken at a tap. Two dates wait for the button. */
 export function DatesSheet({period, onChoose, onClose}: Props): ReactNode {
   const t = useWords();
   const {today} = useOpenShop();
-  const thisMonth = {from: monthOf(today).from, to: today};
-  const [picked, setPicked] = useState(period ?? thisMonth);
-  const isBackwards = picked.to < picked.from;
-  const usual = [
-    {label: t('search.anyDate'), days: undefined},
-    {label: t('statements.thisMonth'), days: thisMonth},
-    {label: t('statements.lastMonth'), days: monthBefore(today)},
-  ];
+  const [choice, setChoice] = useState(choiceOf(period, today));
+  const days = reportPeriod(choice === 'any' ? 'thisMonth' : choice, today);
+
+  function choose(next: Named | Period): void {
+    if (typeof next !== 'string') setChoice(next);
+    else onChoose(next === 'any' ? undefined : reportPeriod(next, today));
+  }
 
   return (
     <Sheet title={t('search.dates')} onClose={onClose}>
-      <RowGroup>
-        {usual.map(({label, days}) => (
-          <OptionRow
-            key={label}
-            label={label}
-            chosen={days?.from === period?.from && days?.to === period?.to}
-            onPress={() => onChoose(days)}
-          />
-        ))}
-      </RowGroup>
-      <View className="flex-row gap-3">
-        {(['from', 'to'] as const).map(end => (
-          <View key={end} className="flex-1">
-            <DayInput
-              label={t(`statements.${end}`)}
-              value={picked[end]}
-              onChange={day => setPicked({...picked, [end]: day})}
-              error={
-                end === 'to' && isBackwards
-                  ? problem('statements.endsBeforeStart')
-                  : undefined
-              }
-            />
-          </View>
-        ))}
-      </View>
-      <Button
-        label={t('search.showDates')}
-        disabled={isBackwards}
-        onPress={() => onChoose(picked)}
+      <PeriodInput<Named>
+        named={[
+          {value: 'any', label: t('search.anyDate')},
+          ...REPORT_PERIODS.map(value => ({
+            value,
+            label: t(PERIOD_WORDS[value]),
+          })),
+        ]}
+        choice={choice}
+        period={days}
+        onChange={choose}
       />
+      {typeof choice !== 'string' && (
+        <Button
+          label={t('search.showDates')}
+          disabled={days.to < days.from}
+          onPress={() => onChoose(days)}
+        />
+      )}
     </Sheet>
   );
 }

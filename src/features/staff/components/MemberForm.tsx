@@ -19,6 +19,7 @@ import {Screen} from '@/components/ui/Screen';
 import {SectionTitle} from '@/components/ui/SectionTitle';
 import {useApi} from '@/hooks/useApi';
 import {useOpenShop} from '@/hooks/useBooks';
+import {useClose} from '@/hooks/useClose';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useServerRefresh} from '@/hooks/useServerRead';
 import {useTask} from '@/hooks/useTask';
@@ -32,12 +33,12 @@ interface Props {
   /** Absent for an invitation. */
   member?: Member;
   members: Member[];
-  onDone(): void;
 }
 
-export function MemberForm({member, members, onDone}: Props): ReactNode {
+export function MemberForm({member, members}: Props): ReactNode {
   const t = useWords();
   const api = useApi();
+  const close = useClose();
   const refresh = useServerRefresh();
   const nameOf = useMemberName();
   const {shop, format} = useOpenShop();
@@ -53,7 +54,7 @@ export function MemberForm({member, members, onDone}: Props): ReactNode {
     await refresh();
     showDone(acknowledgement);
     allowLeaving();
-    onDone();
+    close();
   }
 
   const saving = useTask(async (fields: MemberFields) => {

@@ -1,16 +1,11 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 
 import type {Member, SignedInPhone} from '@domain/members';
 import {signOutPhone} from '@/api/staff';
+import {DeviceRow} from '@/components/staff/DeviceRow';
 import {useMemberName} from '@/components/staff/useMembers';
-import {Badge} from '@/components/ui/Badge';
-import {FigureRow} from '@/components/ui/FigureRow';
-import {IconDisc} from '@/components/ui/IconDisc';
 import {Notice} from '@/components/ui/Notice';
-import {Text} from '@/components/ui/Text';
-import {TextButton} from '@/components/ui/TextButton';
 import {useApi} from '@/hooks/useApi';
 import {useFormat} from '@/hooks/useBooks';
 import {useServerRefresh} from '@/hooks/useServerRead';
@@ -57,25 +52,15 @@ export function PhoneRow({phone, member}: Props): ReactNode {
   });
 
   return (
-    <FigureRow before={<IconDisc icon={Smartphone} />} title={title}>
-      {facts.map(fact => (
-        <Text key={fact} size="caption" tone="muted">
-          {fact}
-        </Text>
-      ))}
-      {phone.current ? (
-        <View className="mt-1">
-          <Badge wash="good" text={t('staff.thisPhone')} />
-        </View>
-      ) : (
-        <View className="-mb-2 items-start">
-          <TextButton
-            tone="bad"
-            label={t('settings.signOut')}
-            onPress={signingOut.run}
-          />
-        </View>
-      )}
-    </FigureRow>
+    <DeviceRow
+      icon={Smartphone}
+      title={title}
+      facts={facts}
+      signOut={
+        phone.current
+          ? null
+          : {label: t('settings.signOut'), onPress: signingOut.run}
+      }
+    />
   );
 }

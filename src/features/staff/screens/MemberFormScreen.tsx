@@ -10,7 +10,6 @@ import {MemberForm} from '../components/MemberForm';
 
 export function MemberFormScreen({
   route: {params},
-  navigation,
 }: ScreenProps<'MemberForm'>): ReactNode {
   const t = useWords();
   const reading = useMembers();
@@ -19,13 +18,8 @@ export function MemberFormScreen({
   if (!members && reading.data) setMembers(reading.data);
   const member = members?.find(({id}) => id === params?.memberId);
 
-  function close(): void {
-    // On a slow signal the owner may have gone back already.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   if (members && (member || !params))
-    return <MemberForm member={member} members={members} onDone={close} />;
+    return <MemberForm member={member} members={members} />;
   return (
     <Screen title={t('settings.staff')}>
       <FromServer reading={reading}>

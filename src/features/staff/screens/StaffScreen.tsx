@@ -32,13 +32,12 @@ export function StaffScreen({navigation}: ScreenProps<'Staff'>): ReactNode {
     <Button
       icon={UserRoundPlus}
       label={t('staff.invite')}
-      disabled={!members.data}
       onPress={() => navigation.navigate('MemberForm')}
     />
   );
 
   return (
-    <Screen title={t('settings.staff')} footer={invite}>
+    <Screen title={t('settings.staff')} footer={members.data && invite}>
       <FromServer reading={members}>
         {() => (
           <>

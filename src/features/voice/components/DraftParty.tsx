@@ -4,12 +4,10 @@ import {useState, type ReactNode} from 'react';
 import {FieldFrame} from '@/components/form/FieldFrame';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
 import {PartyRow} from '@/components/ledger/PartyRow';
-import {Avatar} from '@/components/ui/Avatar';
+import {ChosenParty} from '@/components/parties/ChosenParty';
 import {RowGroup} from '@/components/ui/Card';
-import {FigureRow} from '@/components/ui/FigureRow';
 import {MenuRow} from '@/components/ui/MenuRow';
 import type {PartySummary} from '@/data/parties';
-import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {latestFirst} from '../speechRequest';
 
@@ -31,7 +29,6 @@ export function DraftParty({
   onPick,
 }: Props): ReactNode {
   const t = useWords();
-  const format = useFormat();
   const [picking, setPicking] = useState(false);
   const hasCandidates = candidates.length > 0;
 
@@ -43,20 +40,7 @@ export function DraftParty({
   return (
     <>
       {party ? (
-        <RowGroup>
-          <FigureRow
-            before={<Avatar name={party.name} />}
-            title={party.name}
-            detail={
-              party.phone
-                ? format.phone(party.phone)
-                : t(`ledger.${party.type}`)
-            }
-            figure={t('common.change')}
-            figureTone="accent"
-            onPress={() => setPicking(true)}
-          />
-        </RowGroup>
+        <ChosenParty party={party} onChange={() => setPicking(true)} />
       ) : (
         <FieldFrame
           label={t('voice.whichParty')}
