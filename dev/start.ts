@@ -2,6 +2,7 @@
 import {formatPhone} from '@domain/phone';
 import {runExpo} from './expo';
 import {LOGINS} from './logins';
+import {addSamplePhotos} from './sample/samplePhotos';
 import {addSampleShop} from './sample/sampleShop';
 import {startDevServer} from './server/devServer';
 
@@ -15,7 +16,7 @@ async function start(): Promise<void> {
     onText: ({phone, text}) =>
       seeded && console.log(`Text to ${formatPhone(phone)}: ${text}`),
   });
-  await addSampleShop(server);
+  const owner = await addSampleShop(server);
   seeded = true;
 
   console.log(
@@ -33,6 +34,11 @@ async function start(): Promise<void> {
   process.once('SIGINT', () => metro.kill());
   process.once('SIGTERM', () => metro.kill());
   metro.once('exit', code => process.exit(code ?? 0));
+
+  // Chromium draws them while Metro starts, and the preview works without them.
+  await addSamplePhotos(owner).catch((error: Error) =>
+    console.warn(`The sample shop has no photos. ${error.message}`),
+  );
 }
 
 start();

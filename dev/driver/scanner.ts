@@ -1,6 +1,6 @@
 import type {Day} from '@domain/days';
 import type {AttachmentKind} from '@domain/records';
-import {PAPER_BILL_SIZE, paperBill} from '../sample/paperBill';
+import {photographBill, type PaperBill} from '../sample/paperBill';
 import {pickParty} from './bills';
 import type {Phone} from './Phone';
 
@@ -12,31 +12,35 @@ interface TypedInvoice {
   date?: Day;
 }
 
-/** What a camera would make of a paper bill. */
-export async function photograph(
-  phone: Phone,
-  {html} = paperBill(0, 'MT-2041'),
-): Promise<Buffer> {
-  const page = await phone.page
-    .context()
-    .browser()!
-    .newPage({viewport: PAPER_BILL_SIZE});
-  await page.setContent(html);
-  const picture = await page.screenshot({type: 'jpeg'});
-  await page.close();
-  return picture;
+/** It comes to Rs 13,900. */
+export const MADINA_BILL: PaperBill = {
+  supplier: 'Madina Traders',
+  billNo: 'MT-2041',
+  lines: [
+    {name: 'Sugar', qty: 20, rate: 145},
+    {name: 'Basmati rice', qty: 10, rate: 290},
+    {name: 'Atta 10 kg', qty: 5, rate: 1120},
+    {name: 'Ghee', qty: 5, rate: 500},
+  ],
+};
+
+export function photograph({page}: Phone): Promise<Buffer> {
+  return photographBill(page.context().browser()!, MADINA_BILL);
+}
+
+/** From Home. */
+export async function takePhoto(phone: Phone): Promise<void> {
+  await phone.tap(phone.t('home.scan'));
+  await phone.pickPhoto(phone.t('photos.take'), await photograph(phone));
 }
 
 /** From Home. It ends on the empty form. */
 export async function startScan(
   phone: Phone,
   paper: AttachmentKind,
-  picture?: Buffer,
 ): Promise<void> {
-  const {t} = phone;
-  await phone.tap(t('home.scan'));
-  await phone.pickPhoto(t('photos.take'), picture ?? (await photograph(phone)));
-  await phone.tap(`${t(`scanner.paper_${paper}`)}…`);
+  await takePhoto(phone);
+  await phone.tap(`${phone.t(`scanner.paper_${paper}`)}…`);
 }
 
 /** Types into the form of a supplier's invoice, without saving. */
@@ -56,10 +60,9 @@ export async function fillInvoice(
 export async function scanInvoice(
   phone: Phone,
   invoice: TypedInvoice,
-  picture?: Buffer,
 ): Promise<void> {
   const {t} = phone;
-  await startScan(phone, 'supplier_invoice', picture);
+  await startScan(phone, 'supplier_invoice');
   await fillInvoice(phone, invoice);
   await phone.tap(t('common.save'));
   await phone.sees(t('entry.history'));

@@ -1,5 +1,12 @@
-import {PERMISSIONS, type Permission} from '@domain/members';
+import {
+  PERMISSIONS,
+  type Member,
+  type Permission,
+  type Perms,
+} from '@domain/members';
+import {inviteMember} from '@/api/staff';
 import type {Phone} from './Phone';
+import {apiOf} from './sync';
 
 export interface TypedClerk {
   phone: string;
@@ -35,4 +42,15 @@ export async function inviteClerk(
   await setPermissions(phone, clerk.may);
   await phone.tap(t('staff.sendInvite'));
   await phone.sees(t('staff.phones'));
+}
+
+/** Invites a clerk through the API, whatever screen the owner is on. */
+export async function addClerk(
+  owner: Phone,
+  {phone, name, may}: TypedClerk,
+): Promise<Member> {
+  const perms = Object.fromEntries(
+    PERMISSIONS.map(each => [each, may.includes(each)]),
+  ) as Perms;
+  return inviteMember(await apiOf(owner), {phone, name: name ?? null, perms});
 }

@@ -1,5 +1,7 @@
+import type {Browser} from '@playwright/test';
+
 import {sumOf} from '@domain/decimals';
-import {GOODS, SHOP, SUPPLIERS} from './cast';
+import {SHOP, SUPPLIERS} from './cast';
 
 export const PAPER_BILL_SIZE = {width: 900, height: 1200};
 
@@ -11,36 +13,27 @@ const BILL_BOOKS = [
 ];
 
 export interface PaperBill {
+  /** One of the sample shop's. */
   supplier: string;
   billNo: string;
-  /** In rupees. */
-  total: number;
-  html: string;
+  /** Rates are in rupees. */
+  lines: {name: string; qty: number; rate: number}[];
 }
 
-/** A page of a sample supplier's bill book, filled in with a pen and lying on a wooden counter. */
-export function paperBill(supplierIndex: number, billNo: string): PaperBill {
-  const supplier = SUPPLIERS[supplierIndex];
-  const {paper, print} = BILL_BOOKS[supplierIndex];
-  const lines = GOODS.filter(good => good[4] === supplierIndex).map(
-    ([name, unit, cost], at) => ({
-      name,
-      unit,
-      cost,
-      qty: [20, 10, 5][at % 3],
-    }),
-  );
-  const total = sumOf(lines, line => line.qty * line.cost);
+/** A page of a supplier's bill book, filled in with a pen and lying on a wooden counter. */
+function billOnCounter({supplier, billNo, lines}: PaperBill): string {
+  const {paper, print} = BILL_BOOKS[SUPPLIERS.indexOf(supplier)];
+  const total = sumOf(lines, line => line.qty * line.rate);
   const rows = Array.from({length: 8}, (_, at) => {
     const line = lines.at(at);
     const cells = line
-      ? [`${line.qty} ${line.unit}`, line.name, line.cost, line.qty * line.cost]
+      ? [line.qty, line.name, line.rate, line.qty * line.rate]
       : ['', '', '', ''];
     const tilt = ((at % 3) - 1) * 1.2;
     return `<tr>${cells.map(cell => `<td><i style="rotate: ${tilt}deg">${cell}</i></td>`).join('')}</tr>`;
   });
 
-  const html = `<style>
+  return `<style>
     body { margin: 0; height: 100vh; display: grid; place-items: center; overflow: hidden;
       background: repeating-linear-gradient(93deg, #6b4526, #7c5330 38px, #634022 47px, #77502d 110px); }
     main { width: 680px; padding: 40px; rotate: -1.6deg; font: 24px serif; color: ${print};
@@ -64,5 +57,16 @@ export function paperBill(supplierIndex: number, billNo: string): PaperBill {
     </table>
     <p><small>Goods once sold are not taken back.</small><span>Signature ________</span></p>
   </main>`;
-  return {supplier, billNo, total, html};
+}
+
+/** What a camera would make of the bill, as a JPEG. */
+export async function photographBill(
+  browser: Browser,
+  bill: PaperBill,
+): Promise<Buffer> {
+  const page = await browser.newPage({viewport: PAPER_BILL_SIZE});
+  await page.setContent(billOnCounter(bill));
+  const picture = await page.screenshot({type: 'jpeg'});
+  await page.close();
+  return picture;
 }

@@ -3,7 +3,7 @@ import {randomBytes} from 'node:crypto';
 import {LIMITS} from '@domain/limits';
 import type {Membership} from '@domain/members';
 import {createShop} from '@/api/account';
-import {createApi} from '@/api/client';
+import {createApi, type Api} from '@/api/client';
 import {openBooks} from '@/data/books';
 import {idMaker} from '@/data/ids';
 import {saveAll} from '@/data/save';
@@ -15,8 +15,8 @@ import {SHOP} from './cast';
 import {addSampleStaff} from './sampleStaff';
 import {sampleTrade} from './trade';
 
-/** Writes the sample shop as its owner's first phone would, and pushes it. Signing in then restores it. */
-export async function addSampleShop(server: DevServer): Promise<void> {
+/** Writes the sample shop as its owner's first phone would, pushes it, and gives that phone's API. Signing in then restores it. */
+export async function addSampleShop(server: DevServer): Promise<Api> {
   const {phone} = LOGINS.owner;
   const api = createApi(server.url, await server.signIn(phone));
   const me = await createShop(api, {
@@ -30,4 +30,5 @@ export async function addSampleShop(server: DevServer): Promise<void> {
   while ((await pushBatch(books, api, LIMITS.opsInPush)) !== 'empty');
   await books.db.destroy();
   await addSampleStaff(api);
+  return api;
 }

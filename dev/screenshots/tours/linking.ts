@@ -9,6 +9,7 @@ import {
 } from '../../driver/linking';
 import {inviteClerk, openStaff} from '../../driver/staff';
 import {LOGINS} from '../../logins';
+import {LONGEST_NAME} from '../../sample/extremes';
 import type {Tour} from '../tour';
 
 export const tour: Tour = async ({phone, t, draw}) => {
@@ -24,7 +25,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await openStaff(phone);
   await inviteClerk(phone, {
     phone: '+923450000011',
-    name: 'Hamza',
+    name: LONGEST_NAME,
     may: ['sell', 'stock'],
   });
 
@@ -32,7 +33,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await openLinkDesktop(phone);
   await phone.tap(t('linking.forStaff'));
   await draw('link-for-clerk');
-  await phone.tap('Hamza…');
+  await phone.tap(`${LONGEST_NAME}…`);
   await draw('link-scanner');
   await phone.set({cameraRefused: true});
   await draw('link-camera-refused');

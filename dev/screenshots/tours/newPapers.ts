@@ -1,10 +1,8 @@
 import {addParty} from '../../driver/parties';
 import {fillInvoice, startScan} from '../../driver/scanner';
 import {LOGINS} from '../../logins';
+import {LARGEST_AMOUNT, LONGEST_NAME} from '../../sample/extremes';
 import type {Tour} from '../tour';
-
-const LONGEST_NAME =
-  'New Madina Wholesale Grain, Pulses and Spice Merchants of the Old Market, Lahore';
 
 /** Search and the scanner in a new shop: empty, and then with the longest name and the largest amount. */
 export const tour: Tour = async ({phone, t, draw}) => {
@@ -20,7 +18,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await phone.sees(t('ledger.nothingDue'));
   await phone.tap(t('common.back'), t('tabs.home'));
   await startScan(phone, 'supplier_invoice');
-  await fillInvoice(phone, {supplier: LONGEST_NAME, amount: '999,999,999'});
+  await fillInvoice(phone, {supplier: LONGEST_NAME, amount: LARGEST_AMOUNT});
   await draw('scan-largest');
   await phone.control(t('scanner.saveAndAddItems')).scrollIntoViewIfNeeded();
   await draw('scan-outcome-largest');
@@ -30,6 +28,6 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('search-largest');
   await phone.tap(t('search.documents'), `${t('search.whose')}:…`);
   await phone.sees(t('search.whose'));
-  await phone.tap('New Madina…');
+  await phone.tap(`${LONGEST_NAME}…`);
   await draw('documents-largest');
 };

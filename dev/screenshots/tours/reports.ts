@@ -1,45 +1,60 @@
-import {REPORT_NAMES} from '@domain/reports';
-import {addParty} from '../../driver/parties';
+import {REPORT_NAMES, type ReportName} from '@domain/reports';
+import {addDealing, addParty} from '../../driver/parties';
 import {LOGINS} from '../../logins';
-import type {Tour} from '../tour';
+import {LARGEST_AMOUNT, LONGEST_NAME} from '../../sample/extremes';
+import type {Stage, Tour} from '../tour';
 
-export const tour: Tour = async ({phone, t, newPhone, draw}) => {
+async function drawReport(
+  {t, draw, phone}: Stage,
+  report: ReportName,
+  name: string,
+): Promise<void> {
+  await phone.tap(`${t(`reports.${report}`)}…`);
+  await draw(name, phone);
+  await phone.page.mouse.move(180, 300);
+  await phone.page.mouse.wheel(0, 600);
+  await draw(`${name}-rows`, phone);
+  await phone.tap(t('common.back'));
+}
+
+async function sampleShop(stage: Stage): Promise<void> {
+  const {phone, t, draw} = stage;
   await phone.signIn(LOGINS.owner.phone);
   await phone.tap(t('tabs.reports'), t('statements.lastMonth'));
   await draw('reports');
-  for (const name of REPORT_NAMES) {
-    await phone.tap(`${t(`reports.${name}`)}…`);
-    await draw(`report-${name}`);
-    await phone.page.mouse.move(180, 300);
-    await phone.page.mouse.wheel(0, 600);
-    await draw(`report-${name}-rows`);
-    await phone.tap(t('common.back'));
-  }
+  for (const name of REPORT_NAMES)
+    await drawReport(stage, name, `report-${name}`);
   await phone.tap(t('reports.last12Months'), `${t('reports.cashFlow')}…`);
   await draw('report-cashFlow-months');
   await phone.tap(`${t('reports.collections')}…`);
   await draw('report-cashFlow-entries');
+  await phone.set({pdfFails: true});
+  await phone.tap(t('common.close'), t('reports.exportPdf'));
+  await draw('report-pdf-failed');
+}
 
-  const other = await newPhone();
-  await other.signIn('+923450000001');
-  await other.setUpShop('Noor General Store');
-  await other.tap(t('tabs.reports'));
-  await draw('reports-empty', other);
-  await other.tap(`${t('reports.cashFlow')}…`);
-  await draw('report-empty', other);
-  await other.tap(t('common.back'));
-  await addParty(other, {
-    name: 'Chaudhry Muhammad Akram Gujjar Dairy Farm and Milk Shop near the Railway Station',
-    opening: '999999998.99',
-  });
-  await other.sees(t('ledger.youGave'));
-  await other.tap(
-    t('common.back'),
-    t('tabs.reports'),
-    `${t('reports.balances')}…`,
-  );
-  await draw('report-largest', other);
-  await other.tap(t('common.back'), t('statements.dates'));
-  await other.pickDay(t('statements.to'), '2020-01-01');
-  await draw('reports-dates', other);
+async function newShop(stage: Stage): Promise<void> {
+  const {phone, t, draw} = stage;
+  await phone.signIn(LOGINS.newNumber.phone);
+  await phone.setUpShop('Noor General Store');
+  await phone.tap(t('tabs.reports'));
+  await draw('reports-empty', phone);
+  await phone.tap(`${t('reports.cashFlow')}…`);
+  await draw('report-empty', phone);
+  await phone.tap(t('common.back'));
+
+  await addParty(phone, {name: LONGEST_NAME});
+  await addDealing(phone, 'gave', LARGEST_AMOUNT, t('shop.cashWallet'));
+  await phone.tap(t('common.back'), t('tabs.reports'));
+  await draw('reports-largest', phone);
+  for (const name of ['cashFlow', 'ageing'] as const)
+    await drawReport(stage, name, `report-${name}-largest`);
+  await phone.tap(t('statements.dates'));
+  await phone.pickDay(t('statements.to'), '2020-01-01');
+  await draw('reports-dates', phone);
+}
+
+export const tour: Tour = async stage => {
+  await sampleShop(stage);
+  await newShop({...stage, phone: await stage.newPhone()});
 };

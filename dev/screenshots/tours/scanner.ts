@@ -1,12 +1,15 @@
-import {fillInvoice, photograph, startScan} from '../../driver/scanner';
+import {
+  fillInvoice,
+  MADINA_BILL,
+  photograph,
+  startScan,
+} from '../../driver/scanner';
 import {LOGINS} from '../../logins';
-import {paperBill} from '../../sample/paperBill';
 import type {Tour} from '../tour';
 
 export const tour: Tour = async ({phone, t, draw}) => {
-  const bill = paperBill(0, 'MT-2041');
-  const invoice = {...bill, amount: String(bill.total)};
-  const picture = await photograph(phone, bill);
+  const invoice = {...MADINA_BILL, amount: '13900'};
+  const picture = await photograph(phone);
   const scrollTo = (name: string): Promise<void> =>
     phone.control(name).scrollIntoViewIfNeeded();
 
@@ -17,6 +20,9 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await phone.tap(t('photos.take'));
   await draw('scan-camera-refused');
   await phone.set({cameraRefused: false});
+  await phone.pickPhoto(t('photos.choose'), Buffer.from('not a picture'));
+  await phone.sees(t('problems.photoFailed'));
+  await draw('scan-unreadable');
   await phone.pickPhoto(t('photos.choose'), picture);
   await phone.sees(t('scanner.whichPaper'));
   await draw('scan-kinds');
@@ -38,7 +44,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('entry-photos');
 
   await phone.tap(t('common.back'));
-  await startScan(phone, 'supplier_invoice', picture);
+  await startScan(phone, 'supplier_invoice');
   await fillInvoice(phone, invoice);
   await phone.tap(t('common.save'));
   await draw('scan-duplicate');

@@ -1,33 +1,18 @@
-import {addDays, dayAt} from '@domain/days';
+import {dayAt} from '@domain/days';
 import {formatFor} from '@i18n/format';
-import {
-  goOfflineWithoutPhotos,
-  photograph,
-  scanInvoice,
-} from '../../driver/scanner';
+import {goOfflineWithoutPhotos, scanInvoice} from '../../driver/scanner';
+import {apiOf} from '../../driver/sync';
 import {LOGINS} from '../../logins';
 import {SHOP} from '../../sample/cast';
-import {paperBill} from '../../sample/paperBill';
+import {addSamplePhotos} from '../../sample/samplePhotos';
 import type {Tour} from '../tour';
-
-const PAPERS = [
-  {bill: paperBill(0, 'MT-1987'), daysAgo: 32},
-  {bill: paperBill(2, 'R-516'), daysAgo: 2},
-  {bill: paperBill(1, 'PD-0733'), daysAgo: 1},
-  {bill: paperBill(0, 'MT-2041'), daysAgo: 0},
-];
 
 export const tour: Tour = async ({phone, t, language, draw}) => {
   const today = dayAt(new Date(), SHOP.timeZone);
   await phone.signIn(LOGINS.owner.phone);
-  for (const {bill, daysAgo} of PAPERS) {
-    const invoice = {
-      ...bill,
-      amount: String(bill.total),
-      date: addDays(today, -daysAgo),
-    };
-    await scanInvoice(phone, invoice, await photograph(phone, bill));
-  }
+  await phone.sees(t('home.newSale'));
+  await addSamplePhotos(await apiOf(phone));
+  await phone.restart();
 
   await phone.tap(t('home.search'), `${t('search.kind')}:…`);
   await draw('search-kinds');
@@ -35,9 +20,10 @@ export const tour: Tour = async ({phone, t, language, draw}) => {
   await draw('search-dates');
   await phone.tap(t('statements.thisMonth'), t('search.hasPhoto'));
   await draw('search-filtered');
-  await phone.type(t('search.box'), 'sugar');
+  await phone.type(t('search.box'), 'rent');
   await draw('search-no-match');
   await phone.tap(t('search.clearFilters'));
+  await phone.type(t('search.box'), 'sugar');
   await draw('search');
 
   await phone.tap(t('search.documents'));

@@ -1,10 +1,9 @@
 import {inviteClerk, openStaff, setPermissions} from '../../driver/staff';
 import {LOGINS} from '../../logins';
+import {LONGEST_NAME} from '../../sample/extremes';
 import type {Tour} from '../tour';
 
 const CLERK = '+923450000011';
-const LONG_NAME =
-  'Muhammad Abdul Rehman Siddiqui of the evening shift at the wholesale back window';
 
 export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await phone.signIn(LOGINS.newNumber.phone);
@@ -13,6 +12,8 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await draw('staff-empty');
   await phone.tap(t('staff.invite'));
   await draw('staff-invite');
+  await phone.tap(t('staff.sendInvite'));
+  await draw('staff-invite-refused');
   await phone.tap(t('common.back'));
   await inviteClerk(phone, {
     phone: CLERK,
@@ -22,7 +23,7 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await inviteClerk(phone, {phone: '+923450000012', may: ['sell']});
   await inviteClerk(phone, {
     phone: '+923450000013',
-    name: LONG_NAME,
+    name: LONGEST_NAME,
     may: ['sell', 'collect', 'parties', 'stock', 'reports', 'editDelete'],
   });
 
@@ -36,7 +37,9 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await phone.restart();
   await openStaff(phone);
   await draw('staff');
-  await phone.tap('Hamza…');
+  await phone.tap(`${LONGEST_NAME}…`, t('staff.remove'));
+  await draw('staff-remove-longest');
+  await phone.tap(t('common.cancel'), t('common.back'), 'Hamza…');
   await setPermissions(phone, ['sell']);
   await draw('staff-member');
   await phone.tap(t('common.save'));
@@ -56,4 +59,17 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await phone.set({airplane: true});
   await phone.sees(t('staff.offlineTitle'));
   await draw('staff-offline');
+
+  await phone.set({airplane: false});
+  await phone.restart();
+  await phone.page.route('**/members', () => {});
+  await openStaff(phone);
+  await draw('staff-loading');
+  await phone.restart();
+  await phone.page.route('**/members', route =>
+    route.fulfill({status: 503, json: {code: 'unavailable'}}),
+  );
+  await openStaff(phone);
+  await phone.sees(t('common.retry'));
+  await draw('staff-server-down');
 };

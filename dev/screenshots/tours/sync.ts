@@ -1,13 +1,16 @@
-import {SELL_ONLY} from '@domain/members';
-import {changeMember, fetchMembers, removeMember} from '@/api/staff';
-import {addDealing, openParty} from '../../driver/parties';
+import type {Member} from '@domain/members';
+import {removeMember} from '@/api/staff';
+import {addDealing, addParty, openParty} from '../../driver/parties';
+import type {Phone} from '../../driver/Phone';
+import {addClerk} from '../../driver/staff';
 import {apiOf, cutRestoreAfter, editLatestGave} from '../../driver/sync';
 import {LOGINS} from '../../logins';
-import type {Tour} from '../tour';
+import {LARGEST_AMOUNT, LONGEST_NAME} from '../../sample/extremes';
+import type {Stage, Tour} from '../tour';
 
 const HOUR = 3_600_000;
 
-export const tour: Tour = async ({phone, t, newPhone, draw}) => {
+async function restore({phone, t, draw}: Stage): Promise<void> {
   await cutRestoreAfter(phone, 640);
   await phone.signIn(LOGINS.owner.phone);
   await phone.sees(t('sync.restoreOffline'));
@@ -17,53 +20,64 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await phone.tap(t('sync.backedUp'));
   await draw('backup');
   await phone.tap(t('common.back'));
+}
 
-  const api = await apiOf(phone);
-  const [member] = (await fetchMembers(api)).filter(
-    ({role}) => role === 'staff',
-  );
-  await changeMember(api, member.id, {
-    ...member,
-    perms: {...SELL_ONLY, collect: true, parties: true, editDelete: true},
-  });
-  await openParty(phone, 'Bilal');
+async function conflict({phone, t, draw}: Stage, clerk: Phone): Promise<void> {
+  await addParty(phone, {name: LONGEST_NAME});
   await addDealing(phone, 'gave', '375');
-  const clerk = await newPhone();
-  await clerk.signIn(member.phone);
-  await openParty(clerk, 'Bilal');
+  await openParty(clerk, LONGEST_NAME);
+  await clerk.control(`${t('ledger.youGave')} ${t('ledger.goods')}…`).waitFor();
   await clerk.set({airplane: true});
-  await editLatestGave(clerk, '400');
+  await editLatestGave(clerk, '999,999,998.99');
   await draw('offline', clerk);
-  await editLatestGave(phone, '500');
+  await editLatestGave(phone, LARGEST_AMOUNT);
   await clerk.set({airplane: false});
   await clerk.sees(t('sync.conflictTitle'));
   await draw('conflict-notice', clerk);
   await clerk.tap(t('sync.conflictTitle'));
   await draw('conflict', clerk);
+  await clerk.tap(t('common.back'));
+}
 
+/** The clerk is on a party's screen. */
+async function removal(
+  {phone, t, draw}: Stage,
+  clerk: Phone,
+  member: Member,
+): Promise<void> {
   await clerk.set({airplane: true, clockOffset: 3 * HOUR});
-  await clerk.tap(t('common.back'), t('statements.open'));
+  await clerk.tap(t('statements.open'));
   await draw('statement-stale', clerk);
   await clerk.tap(t('common.back'));
-  await addDealing(clerk, 'got', '1200');
-  await removeMember(api, member.id);
+  await addDealing(clerk, 'got', LARGEST_AMOUNT);
+  await clerk.tap(
+    t('common.back'),
+    t('tabs.home'),
+    t('sync.toSend', {number: 1}),
+  );
+  await draw('backup-offline', clerk);
+  await removeMember(await apiOf(phone), member.id);
   await clerk.set({airplane: false});
   await clerk.sees(t('sync.removedBody'));
   await draw('removed', clerk);
   await clerk.tap(t('common.done'));
   await draw('removed-done', clerk);
+}
 
+async function refusals({phone, t, draw}: Stage): Promise<void> {
   await phone.set({clockOffset: 365 * 24 * HOUR});
   await phone.restart();
-  await openParty(phone, 'Bilal');
-  await addDealing(phone, 'gave', '999999999');
-  await addDealing(phone, 'got', '250');
+  await openParty(phone, LONGEST_NAME);
+  await addDealing(phone, 'got', LARGEST_AMOUNT);
+  await addDealing(phone, 'gave', '250');
   await phone.sees(t('sync.refused', {count: 2}));
   await draw('wrong-date');
   await phone.set({clockOffset: 0});
   await phone.restart();
   await phone.tap(t('sync.refused', {count: 2}));
   await draw('refused');
+  await phone.control(t('common.discard')).scrollIntoViewIfNeeded();
+  await draw('refused-change');
   await phone.tap(t('common.discard'));
   await draw('refused-discard');
 
@@ -76,4 +90,18 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await draw('sign-out-unsent');
   await phone.tap(t('settings.signOut'));
   await draw('sign-in-unsent');
+}
+
+export const tour: Tour = async stage => {
+  await restore(stage);
+  const member = await addClerk(stage.phone, {
+    phone: '+923450000011',
+    name: LONGEST_NAME,
+    may: ['sell', 'collect', 'parties', 'editDelete'],
+  });
+  const clerk = await stage.newPhone();
+  await clerk.signIn(member.phone);
+  await conflict(stage, clerk);
+  await removal(stage, clerk, member);
+  await refusals(stage);
 };

@@ -1,10 +1,8 @@
 import {addParty} from '../../driver/parties';
 import {holdAndSay, typeSentence} from '../../driver/voice';
 import {LOGINS} from '../../logins';
+import {LARGEST_AMOUNT, LONGEST_NAME} from '../../sample/extremes';
 import type {Tour} from '../tour';
-
-const LONG_NAME =
-  'Ali Muhammad Khan Yousafzai and Sons Wholesale Grain Merchants of Old Anarkali 2';
 
 export const tour: Tour = async ({phone, t, draw}) => {
   await phone.signIn(LOGINS.owner.phone);
@@ -18,6 +16,12 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('voice-draft');
   await phone.tap(t('common.back'), t('common.discard'), t('home.voice'));
 
+  await phone.set({airplane: true});
+  await phone.tap(t('voice.hold'));
+  await draw('voice-offline');
+  await phone.set({airplane: false, speechLanguageMissing: true});
+  await phone.tap(t('voice.hold'));
+  await draw('voice-language-missing');
   await phone.set({microphoneRefused: true});
   await phone.tap(t('voice.hold'));
   await draw('voice-refused');
@@ -31,7 +35,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('voice-unsaid');
   await phone.tap(t('common.back'), t('common.discard'));
 
-  await addParty(phone, {name: LONG_NAME});
+  await addParty(phone, {name: LONGEST_NAME});
   await phone.sees(t('ledger.nothingDue'));
   await phone.tap(
     t('common.back'),
@@ -39,7 +43,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
     t('home.voice'),
     t('voice.typeInstead'),
   );
-  await typeSentence(phone, 'Ali ne 999,999,999 diye');
+  await typeSentence(phone, `Ali ne ${LARGEST_AMOUNT} diye`);
   await draw('voice-candidates');
   await phone.tap('Ali Muhammad…');
   await draw('voice-long');
