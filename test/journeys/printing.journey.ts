@@ -57,22 +57,27 @@ test('a printer that is off is not found, and the bill is saved as a PDF', async
   expect((await sharedPdf(phone)).text).toContain('Rope 2 150 300');
 });
 
-test('a payment is saved as a PDF while Bluetooth is off, and prints once when it is on', async ({
-  phone,
-}) => {
+/** It ends on the sheet that says Bluetooth is off. */
+async function printPaymentWithBluetoothOff(phone) {
   await addParty(phone, {name: 'Bilal', opening: '700'});
   await addDealing(phone, 'got', '200');
   await phone.front.getByRole('button', {name: /You got.*Cash/}).click();
   await phone.tap('Print', 'Counter printer…');
   await phone.set({bluetoothOff: true});
-  const {printed} = await standInOf(phone);
+  await phone.tap('Save and print');
+}
 
-  await phone.tap('Save and print', 'Save PDF');
+test('a payment is saved as a PDF while Bluetooth is off', async ({phone}) => {
+  await printPaymentWithBluetoothOff(phone);
+  await phone.tap('Save PDF');
   expect((await sharedPdf(phone)).text).toMatch(
     /You paid · Cash Rs 200 .* Rs 500/,
   );
+});
 
-  await phone.tap('Save and print');
+test('a payment prints once when Bluetooth is switched on', async ({phone}) => {
+  const {printed} = await standInOf(phone);
+  await printPaymentWithBluetoothOff(phone);
   expect(linesOn(await printedBy(phone, 'Switch on Bluetooth'))).toContain(
     'You paid - Cash           Rs 200',
   );
@@ -80,16 +85,23 @@ test('a payment is saved as a PDF while Bluetooth is off, and prints once when i
   expect(await standInOf(phone)).toMatchObject({printed: printed + 1});
 });
 
-test('a test print waits for a good address or a chosen device', async ({
-  phone,
-}) => {
+test('refused Bluetooth offers Settings', async ({phone}) => {
   await phone.set({bluetoothRefused: true});
   await phone.tap('More', 'Printer');
   await phone.sees('Bluetooth is not allowed', 'Open Settings');
+});
+
+test('a bad address and port are refused under their fields', async ({
+  phone,
+}) => {
+  await phone.tap('More', 'Printer');
   await fillWifiPrinter(phone, 58, '127.0.0:0');
   await phone.tap('Test print');
   await phone.sees('Type just four numbers', 'Type a number from 1');
-  await phone.tap('USB', 'Test print');
+});
+
+test('a test print waits for a device to be chosen', async ({phone}) => {
+  await phone.tap('More', 'Printer', 'USB', 'Test print');
   await phone.sees('Choose a printer first.');
   await phone.tap('USB receipt printer');
   expect(linesOn(await printedBy(phone, 'Test print'))).toContain(

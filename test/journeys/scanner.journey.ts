@@ -7,9 +7,11 @@ import {
   photograph,
   scanInvoice,
   startScan,
+  takePhoto,
 } from '@dev/driver/scanner';
 import {PAPER_BILL_SIZE} from '@dev/sample/paperBill';
-import {expect, test} from '@test/support/journey';
+import {test} from '@test/support/clerkAtWork';
+import {expect} from '@test/support/journey';
 import {newNumber} from '@test/support/numbers';
 
 async function addSupplier(phone, name, opening = '') {
@@ -88,7 +90,7 @@ test("with the camera refused, a receipt from the gallery pays off a supplier's 
   await phone.sees('Payable Rs 3,000', 'Cash out today Rs 2,000');
 });
 
-test("a photo that can't be read, and a full phone, each say so and keep the form", async ({
+test("a retaken photo that can't be read says so, and keeps the form", async ({
   phone,
 }) => {
   await startScan(phone, 'handwritten');
@@ -96,8 +98,18 @@ test("a photo that can't be read, and a full phone, each say so and keep the for
   await phone.tap('Paid now', 'Retake');
   await phone.pickPhoto('Choose from gallery', Buffer.from('not a picture'));
   await phone.sees("That photo couldn't be used.");
+  await phone.tap('Close');
+  await saveBill(phone);
+  await phone.sees('Rs 750', 'Photos');
+});
+
+test('a scan on a full phone says so, and is saved once there is room', async ({
+  phone,
+}) => {
+  await startScan(phone, 'handwritten');
+  await phone.type('Amount', '750');
   await phone.set({diskFull: true});
-  await phone.tap('Close', 'Save');
+  await phone.tap('Paid now', 'Save');
   await phone.sees("The phone's storage is full,");
 
   await phone.set({diskFull: false});
@@ -105,7 +117,17 @@ test("a photo that can't be read, and a full phone, each say so and keep the for
   await phone.sees('Rs 750', 'Photos');
 });
 
-test('a photo added to an entry opens full-screen, and a double tap enlarges it', async ({
+test("a clerk who can't add items to a scanned bill is told that stock does not change", async ({
+  clerkWith,
+}) => {
+  const {clerk} = await clerkWith({sell: true});
+  await takePhoto(clerk);
+  await clerk.type('Amount', '750');
+  await clerk.tap('Paid now');
+  await clerk.sees('Stock does not change.');
+});
+
+test('a double tap enlarges a photo that was added to an entry', async ({
   phone,
 }) => {
   await cashOut(phone, {amount: '9000', note: 'Rent'});

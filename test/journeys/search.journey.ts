@@ -29,24 +29,37 @@ test("last year's bill is found by its amount, among the entries with a photo", 
   await phone.sees('Purchase INV-007', 'Photos');
 });
 
-test("a month's papers, or all of a supplier's, are shared under names that say what they are", async ({
+async function sharedNames(phone) {
+  return (await phone.happenings()).map(each => each.file.name);
+}
+
+test("a month's papers are shared under names that say what they are", async ({
   phone,
 }) => {
-  const shared = async () =>
-    (await phone.happenings()).map(each => each.file.name);
-  const LAST_YEARS = '2025-12-03_Madina-Traders_INV-007.jpg';
   await scanInvoice(phone, {supplier: 'Madina', amount: '800'});
   await phone.tap('Search', 'Documents', 'Share December 2025');
-  await expect.poll(shared).toEqual([LAST_YEARS]);
+  await expect
+    .poll(() => sharedNames(phone))
+    .toEqual(['2025-12-03_Madina-Traders_INV-007.jpg']);
+});
 
+test("a supplier's papers of every month are shared together", async ({
+  phone,
+}) => {
+  await scanInvoice(phone, {supplier: 'Madina', amount: '800'});
   await phone.tap(
+    'Search',
+    'Documents',
     'Whose papers:…',
     'Madina Traders Supplier…',
     'Share all 2 photos',
   );
   await expect
-    .poll(shared)
-    .toEqual([LAST_YEARS, '2026-12-31_Madina-Traders.jpg', LAST_YEARS]);
+    .poll(() => sharedNames(phone))
+    .toEqual([
+      '2026-12-31_Madina-Traders.jpg',
+      '2025-12-03_Madina-Traders_INV-007.jpg',
+    ]);
 });
 
 test('sharing a month asks before it leaves out a photo that has not arrived', async ({

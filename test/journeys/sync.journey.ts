@@ -1,15 +1,15 @@
 import {addDealing, addParty, openParty} from '@dev/driver/parties';
+import {addClerk} from '@dev/driver/staff';
 import {apiOf, cutRestoreAfter, editLatestGave} from '@dev/driver/sync';
 import {SELL_ONLY} from '@domain/members';
 import {expect, test} from '@test/support/journey';
 import {logoPng} from '@test/support/logoPng';
 import {newNumber} from '@test/support/numbers';
 import {endSession, fetchMe} from '@/api/account';
-import {changeMember, inviteMember, removeMember} from '@/api/staff';
+import {changeMember, removeMember} from '@/api/staff';
 
 const HOUR = 3_600_000;
 const YEAR = 365 * 24 * HOUR;
-const COLLECTS = {...SELL_ONLY, collect: true, parties: true};
 
 async function totalsOnServer(phone) {
   const {data} = await (await apiOf(phone)).get('/sync/pull?since=0');
@@ -38,10 +38,10 @@ async function giveBilal(phone, amount) {
 /** A clerk who may collect, on Bilal's screen, in airplane mode, having given him Rs 120 of goods. */
 async function offlineClerk(owner, newPhone) {
   await giveBilal(owner, '350');
-  const member = await inviteMember(await apiOf(owner), {
+  const member = await addClerk(owner, {
     phone: newNumber(),
     name: 'Hamza',
-    perms: COLLECTS,
+    may: ['sell', 'collect', 'parties'],
   });
   const clerk = await newPhone();
   await clerk.signIn(member.phone);
