@@ -3,6 +3,7 @@ import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
 import type {MessageKey} from '@i18n/messages';
 import {useWords} from '../language';
 import {linkTo} from '../route';
+import {Icon} from './Icon';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -10,7 +11,7 @@ interface Props extends PropsWithChildren {
   actions?: ReactNode;
 }
 
-export function Page({title, subtitle, actions, children}: Props): ReactNode {
+function Heading({title}: {title: string}): ReactNode {
   const heading = useRef<HTMLHeadingElement>(null);
   // The keyboard and a screen reader go on from the top of each new view.
   useEffect(() => {
@@ -18,12 +19,18 @@ export function Page({title, subtitle, actions, children}: Props): ReactNode {
     heading.current?.focus({preventScroll: true});
   }, []);
   return (
+    <h1 ref={heading} tabIndex={-1}>
+      <bdi>{title}</bdi>
+    </h1>
+  );
+}
+
+export function Page({title, subtitle, actions, children}: Props): ReactNode {
+  return (
     <>
       <header>
         <div>
-          <h1 ref={heading} tabIndex={-1}>
-            <bdi>{title}</bdi>
-          </h1>
+          <Heading title={title} />
           {subtitle && <p className="muted">{subtitle}</p>}
         </div>
         {actions}
@@ -37,12 +44,14 @@ export function Page({title, subtitle, actions, children}: Props): ReactNode {
 export function DeadEnd({why}: {why: MessageKey}): ReactNode {
   const t = useWords();
   return (
-    <Page title={t(why)}>
+    <div className="card blank">
+      <Icon name="search" />
+      <Heading title={t(why)} />
       <p>
         <a className="button" href={linkTo('overview')}>
           {t('desktop.overview')}
         </a>
       </p>
-    </Page>
+    </div>
   );
 }
