@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
-import {MAX_MEMBERS, type ListedMember, type Member} from '@domain/members';
+import {LIMITS} from '@domain/limits';
+import type {ListedMember, Member} from '@domain/members';
 import {revokeDesktops} from './desktopSessions';
 import {HttpError} from './errors';
 import {listMembers, userIdOf} from './members';
@@ -52,11 +53,11 @@ export async function invite(
   }: Pick<Member, 'shopId' | 'phone' | 'name' | 'perms'>,
 ): Promise<string> {
   const staff = await listStaff(db, shopId);
-  if (staff.length >= MAX_MEMBERS)
+  if (staff.length >= LIMITS.members)
     throw new HttpError(
       422,
       'invalid',
-      `A shop has ${MAX_MEMBERS} members at most`,
+      `A shop has ${LIMITS.members} members at most`,
     );
 
   const member = await db

@@ -65,10 +65,26 @@ function unpaidOf(balance: Paisa, newestFirst: readonly Posting[]): Posting[] {
   return unpaid.reverse();
 }
 
-/**
- * Ages a balance from a party's latest postings, in book order. They may stop at `ageingHorizon`,
- * or at the credit days if only `pastDue` is wanted. `unpaid` is whole only when all are given.
- */
+/** The part of a balance that the postings within the credit days, and an opening balance as recent, don't account for. */
+export function pastDueOf(
+  party: Terms,
+  balance: Paisa,
+  notYetDue: readonly Pick<Posting, 'amount'>[],
+  day: Day,
+): Paisa {
+  if (isAdvance(party.type, balance)) return 0;
+  const side = Math.sign(balance);
+  const isOpeningDue =
+    party.openingDate === null ||
+    daysBetween(party.openingDate, day) > party.creditDays;
+  const opening = {amount: isOpeningDue ? 0 : openingOn(party, day)};
+  const recent = sumOf([opening, ...notYetDue], ({amount}) =>
+    Math.max(amount * side, 0),
+  );
+  return balance - side * Math.min(Math.abs(balance), recent);
+}
+
+/** Ages a balance from a party's latest postings, in book order. They may stop at `ageingHorizon`, but `unpaid` is whole only when all are given. */
 export function ageBalance(
   party: Terms,
   balance: Paisa,
@@ -83,11 +99,11 @@ export function ageBalance(
   const noOlderThan = (days: number): Paisa =>
     sumOf(aged, part => (part.age <= days ? part.amount : 0));
   const [to30, to60, to90] = BUCKET_ENDS.map(noOlderThan);
+  const earliestNotDue = addDays(day, -party.creditDays);
+  const notYetDue = postings.filter(({date}) => date >= earliestNotDue);
   return {
     buckets: [to30, to60 - to30, to90 - to60, balance - to90],
-    pastDue: isAdvance(party.type, balance)
-      ? 0
-      : balance - noOlderThan(party.creditDays),
+    pastDue: pastDueOf(party, balance, notYetDue, day),
     unpaid,
   };
 }

@@ -14,9 +14,11 @@ export const LIMITS = {
   address: 200,
   closingLine: 200,
   payTo: 80,
+  /** With the owner, and those who are only invited. */
+  members: 100,
   opsInPush: 500,
   bytesInPush: 4_000_000,
-  changesInPull: 1000,
+  changesInPull: 2000,
   photoBytes: 1_000_000,
   pagesInPdf: 500,
 } as const;

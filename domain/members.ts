@@ -31,9 +31,6 @@ export const SELL_ONLY: Perms = {
   editDelete: false,
 };
 
-/** With the owner, and those who are only invited. */
-export const MAX_MEMBERS = 100;
-
 /** Money is given and got on a party's page, so `collect` brings `parties` with it. */
 export function withNeededPerms(perms: Perms): Perms {
   return {...perms, parties: perms.parties || perms.collect};

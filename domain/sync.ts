@@ -22,7 +22,7 @@ export const opSchema = z.object({
   baseUpdatedAt: instantSchema.nullable().default(null),
   /** Names the version that the edit was made from exactly, even after the server has changed its stamp. */
   baseVersionId: idSchema.nullable().default(null),
-  /** The server took it once, before it was restored from a backup. */
+  /** It was made before the server was restored from a backup. */
   resent: z.boolean().default(false),
   payload: z.object({id: idSchema, updatedAt: instantSchema}),
 });
@@ -43,8 +43,8 @@ export function isGone(record: AnyRecord | Gone): record is Gone {
 export interface OpResult {
   id: string;
   status: 'applied' | 'superseded';
-  /** The version that now stands. */
-  record: AnyRecord | Gone;
+  /** The version that now stands. A brief answer leaves out a record that the op has just added. */
+  record?: AnyRecord | Gone;
 }
 
 export type RefusalCode = Extract<
@@ -72,6 +72,8 @@ export interface ServerState {
 export interface PushAnswer extends ServerState {
   results: OpResult[];
   failed?: FailedOp;
+  /** What the records were chosen by. */
+  perms: Perms;
 }
 
 export type PulledChange = {

@@ -1,4 +1,4 @@
-import {MAX_MEMBERS} from '@domain/members';
+import {LIMITS} from '@domain/limits';
 import {newNumber} from '@test/support/numbers';
 import {serverOn, shopDetails, STORES} from '@test/support/server';
 import {newClerk, refusal} from '@test/support/staff';
@@ -74,7 +74,7 @@ describe.each(STORES)('on %s', store => {
   });
 
   test('a full shop takes no more members', async () => {
-    for (let members = 1; members < MAX_MEMBERS; members++) await invite();
+    for (let members = 1; members < LIMITS.members; members++) await invite();
     expect((await invite()).body.message).toBe(
       'A shop has 100 members at most',
     );

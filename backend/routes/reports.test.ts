@@ -110,6 +110,15 @@ describe.each(STORES)('on %s', store => {
     });
   });
 
+  test('a report that is read again counts what was pushed in between', async () => {
+    const shop = await openShop();
+    const {api, push} = await serveBooks(server, shop.books, newNumber());
+    await api.get('/reports/balances');
+    await shop.gave(await shop.addParty('Ali'), 100);
+    await push();
+    expect((await api.get('/reports/balances')).data.receivable).toBe(rs(100));
+  });
+
   test("a bill that was moved to another party leaves the first one's statement", async () => {
     const shop = await openShop();
     const [ali, bilal] = [

@@ -6,7 +6,6 @@ import {dayAt, type Day, type Period} from '@domain/days';
 import {statementSourceIn, type Ledger} from '@domain/ledger';
 import {EARLIEST_DAY} from '@domain/limits';
 import {can, type Action} from '@domain/permissions';
-import type {Entry} from '@domain/records';
 import {
   ageingIn,
   balancesIn,
@@ -16,7 +15,7 @@ import {
 import {daySchema} from '@domain/schemas';
 import {statementOf} from '@domain/statement';
 import {HttpError} from '../errors';
-import {readLedger} from '../ledger';
+import {ledgerReader} from '../ledger';
 import type {Parts} from '../parts';
 import {readShop} from '../records';
 import {readerOf} from '../sessions';
@@ -26,14 +25,13 @@ const rangeSchema = z.object({
   to: daySchema.optional(),
 });
 
-const hasParty = (entry: Entry): boolean => entry.partyId !== null;
-
 export function reportRoutes(app: FastifyInstance, parts: Parts): void {
+  const readLedger = ledgerReader(parts);
+
   /** Unless told, the period runs from the start of the book to the shop's today. */
   async function read(
     request: FastifyRequest,
     action: Action,
-    isWanted: (entry: Entry) => boolean,
   ): Promise<{ledger: Ledger; period: Period; today: Day}> {
     const member = await readerOf(parts, request);
     if (!can(member, action))
@@ -54,14 +52,14 @@ export function reportRoutes(app: FastifyInstance, parts: Parts): void {
         'to: the last day is before the first',
       );
     return {
-      ledger: await readLedger(parts, member.shopId, isWanted),
+      ledger: await readLedger(member.shopId),
       period: {from, to},
       today,
     };
   }
 
   app.get('/reports/balances', async request => {
-    const {ledger, period} = await read(request, 'viewReports', hasParty);
+    const {ledger, period} = await read(request, 'viewReports');
     const {receivable, payable, parties} = balancesIn(ledger, period.to);
     return {
       receivable,
@@ -71,7 +69,7 @@ export function reportRoutes(app: FastifyInstance, parts: Parts): void {
   });
 
   app.get('/reports/ageing', async request => {
-    const {ledger, period} = await read(request, 'viewReports', hasParty);
+    const {ledger, period} = await read(request, 'viewReports');
     const {parties} = ageingIn(ledger, period.to);
     return {
       parties: parties.map(({id, buckets, pastDue}) => ({
@@ -83,11 +81,7 @@ export function reportRoutes(app: FastifyInstance, parts: Parts): void {
   });
 
   app.get('/reports/stock', async request => {
-    const {ledger, period} = await read(
-      request,
-      'viewReports',
-      entry => entry.lines.length > 0,
-    );
+    const {ledger, period} = await read(request, 'viewReports');
     const report = stockIn(ledger, period.to);
     return {
       value: report.value,
@@ -101,11 +95,7 @@ export function reportRoutes(app: FastifyInstance, parts: Parts): void {
   });
 
   app.get('/reports/cash-flow', async request => {
-    const {ledger, period} = await read(
-      request,
-      'viewReports',
-      entry => entry.paid > 0,
-    );
+    const {ledger, period} = await read(request, 'viewReports');
     const {moneyIn, moneyOut, wallets} = cashFlowIn(ledger, period);
     return {
       moneyIn,
@@ -120,11 +110,7 @@ export function reportRoutes(app: FastifyInstance, parts: Parts): void {
 
   app.get<{Params: {id: string}}>('/parties/:id/statement', async request => {
     const id = request.params.id.toLowerCase();
-    const {ledger, period, today} = await read(
-      request,
-      'manageParties',
-      entry => entry.partyId === id,
-    );
+    const {ledger, period, today} = await read(request, 'manageParties');
     const party = ledger.parties.find(each => each.id === id);
     if (!party) throw new HttpError(404, 'not_found', 'No such party');
     const {opening, closing, rows} = statementOf(

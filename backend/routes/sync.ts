@@ -23,6 +23,7 @@ const pushBody = z.object({
     .max(LIMITS.opsInPush, `a push has ${LIMITS.opsInPush} ops at most`)
     .pipe(z.array(z.looseObject({id: z.string().max(100)}))),
   receipt: receiptSchema,
+  brief: z.boolean().default(false),
 });
 
 const pullQuery = z.object({
@@ -42,7 +43,7 @@ export function syncRoutes(app: FastifyInstance, parts: Parts): void {
     {bodyLimit: LIMITS.bytesInPush},
     async (request, reply): Promise<PushAnswer & Partial<ErrorBody>> => {
       const member = await memberOf(parts, request);
-      const {ops, receipt} = pushBody.parse(request.body);
+      const {ops, receipt, brief} = pushBody.parse(request.body);
       // These ops may build on others that the restore lost, which must come first.
       if (
         receipt &&
@@ -54,17 +55,12 @@ export function syncRoutes(app: FastifyInstance, parts: Parts): void {
           'The server was restored from a backup. Pull before pushing',
         );
 
-      const {results, failed} = await push(parts, member, ops);
+      const {results, failed} = await push(parts, member, ops, brief);
       const {state} = await readHead(parts, member.shopId);
-      if (!failed) return {results, ...state};
+      const answer = {results, perms: member.perms, ...state};
+      if (!failed) return answer;
       reply.status(failed.code === 'forbidden' ? 403 : 422);
-      return {
-        results,
-        failed,
-        code: failed.code,
-        message: failed.message,
-        ...state,
-      };
+      return {...answer, failed, code: failed.code, message: failed.message};
     },
   );
 

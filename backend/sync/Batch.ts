@@ -9,7 +9,7 @@ import {
   type Log,
   type Logged,
 } from './log';
-import type {InvalidOp, ValidOp} from './readOps';
+import type {ReadOps} from './readOps';
 
 /** The part of a shop's books that one push touches. It is read in a few queries, changed in memory, and written in a few more. */
 export class Batch {
@@ -25,11 +25,7 @@ export class Batch {
   ) {}
 
   /** Locks the shop until the log's transaction ends. */
-  static async open(
-    log: Log,
-    ops: ValidOp[],
-    invalid?: InvalidOp,
-  ): Promise<Batch> {
+  static async open(log: Log, {valid: ops, invalid}: ReadOps): Promise<Batch> {
     const revision = await lockShop(log);
     const references = ops.flatMap(op => referencesOf(op.change));
     const recordIds = [

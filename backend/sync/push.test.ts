@@ -35,6 +35,16 @@ describe.each(STORES)('on %s', store => {
     ]);
   });
 
+  test('a brief answer has the record of an edit, and not of an op that adds one', async () => {
+    const added = entry('youGot');
+    const ops = [added, editOf(added, {note: 'Rice'})];
+    const {body} = await owner.post('/sync/push', {ops, brief: true});
+    expect(body.results.map(({record}) => record?.note)).toEqual([
+      undefined,
+      'Rice',
+    ]);
+  });
+
   test('an op that is sent many times, even at once, is stored once', async () => {
     const sale = entry('creditSale');
     const answers = await Promise.all(

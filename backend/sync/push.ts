@@ -5,15 +5,15 @@ import type {OpResult, PushAnswer} from '@domain/sync';
 import type {Parts} from '../parts';
 import {applyOp, type Pusher} from './applyOp';
 import {Batch} from './Batch';
-import {readOps, type InvalidOp, type SentOp, type ValidOp} from './readOps';
+import {readOps, type ReadOps, type SentOp} from './readOps';
 
 type Outcome = Pick<PushAnswer, 'results' | 'failed'>;
 
 function applyInOrder(
   batch: Batch,
   pusher: Pusher,
-  ops: ValidOp[],
-  invalid?: InvalidOp,
+  {valid, invalid}: ReadOps,
+  brief: boolean,
 ): Outcome {
   function shown(recordId?: string): AnyRecord | null {
     const standing = recordId && batch.histories.standing(recordId);
@@ -21,8 +21,9 @@ function applyInOrder(
   }
 
   const results: OpResult[] = [];
-  for (const op of ops) {
+  for (const op of valid) {
     const {id} = op.change.record;
+    const isNew = !batch.tableOf(id);
     const reason = applyOp(batch, pusher, op);
     if (reason)
       return {
@@ -38,7 +39,7 @@ function applyInOrder(
       status: batch.writtenBy(op.heading.id)?.superseded
         ? 'superseded'
         : 'applied',
-      record: shown(id) ?? {id, gone: true},
+      record: brief && isNew ? undefined : (shown(id) ?? {id, gone: true}),
     });
   }
   if (!invalid) return {results};
@@ -53,19 +54,20 @@ function applyInOrder(
 export function push(
   {db, vault, now}: Parts,
   member: Member,
-  ops: SentOp[],
+  sent: SentOp[],
+  brief: boolean,
 ): Promise<Outcome> {
   const {shopId} = member;
-  const {valid, invalid} = readOps(ops);
+  const ops = readOps(sent);
   return db.transaction().execute(async tx => {
-    const batch = await Batch.open({db: tx, vault, shopId}, valid, invalid);
+    const batch = await Batch.open({db: tx, vault, shopId}, ops);
     const {timeZone} = batch.histories.standing(shopId)?.record as Shop;
     const pusher = {
       member,
       now: now().toISOString(),
       tomorrow: addDays(dayAt(now(), timeZone), 1),
     };
-    const outcome = applyInOrder(batch, pusher, valid, invalid);
+    const outcome = applyInOrder(batch, pusher, ops, brief);
     await batch.write();
     return outcome;
   });

@@ -17,11 +17,16 @@ export interface ValidOp {
   change: UnsavedChange;
 }
 
-export interface InvalidOp {
+interface InvalidOp {
   sentId: string;
   message: string;
   /** The record that it was meant for, if that much can be read. */
   recordId?: string;
+}
+
+export interface ReadOps {
+  valid: ValidOp[];
+  invalid?: InvalidOp;
 }
 
 const withId = z.object({id: idSchema});
@@ -34,10 +39,7 @@ function readOp(sent: SentOp): ValidOp {
 }
 
 /** Checks ops against the domain's schemas, as far as the first that fails. */
-export function readOps(ops: SentOp[]): {
-  valid: ValidOp[];
-  invalid?: InvalidOp;
-} {
+export function readOps(ops: SentOp[]): ReadOps {
   const valid: ValidOp[] = [];
   for (const sent of ops) {
     try {

@@ -1,15 +1,14 @@
 import {randomBytes} from 'node:crypto';
 
-import {LIMITS} from '@domain/limits';
 import type {Membership} from '@domain/members';
 import {createShop} from '@/api/account';
 import {createApi, type Api} from '@/api/client';
 import {openBooks} from '@/data/books';
 import {idMaker} from '@/data/ids';
 import {saveAll} from '@/data/save';
-import {pushBatch} from '@/data/sync/push';
 import {nodeServices} from '../localBooks';
 import {LOGINS} from '../logins';
+import {pushAll} from '../nodeSync';
 import type {DevServer} from '../server/devServer';
 import {SHOP} from './cast';
 import {addSampleStaff} from './sampleStaff';
@@ -27,7 +26,7 @@ export async function addSampleShop(server: DevServer): Promise<Api> {
 
   const books = await openBooks(nodeServices(':memory:'), me as Membership);
   await saveAll(books, sampleTrade(books));
-  while ((await pushBatch(books, api, LIMITS.opsInPush)) !== 'empty');
+  await pushAll(books, api);
   await books.db.destroy();
   await addSampleStaff(api);
   return api;

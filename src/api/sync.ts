@@ -30,7 +30,11 @@ export function pushOps(
   const validateStatus = (status: number): boolean =>
     [200, 403, 422].includes(status);
   return answerOf(
-    api.post<PushAnswer>('/sync/push', {ops, receipt}, {validateStatus}),
+    api.post<PushAnswer>(
+      '/sync/push',
+      {ops, receipt, brief: true},
+      {validateStatus},
+    ),
     pushShape,
   );
 }

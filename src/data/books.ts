@@ -1,5 +1,5 @@
 import {dayAt, type Day} from '@domain/days';
-import type {Membership} from '@domain/members';
+import type {Member, Membership} from '@domain/members';
 import type {OpenDatabase} from '@/services/database';
 import {idMaker} from './ids';
 import {BOOK_MIGRATIONS} from './migrations';
@@ -12,6 +12,7 @@ export interface Books {
   db: Db;
   shopId: string;
   memberId: string;
+  role: Member['role'];
   billLetter: string;
   timeZone: string;
   now(): Date;
@@ -48,6 +49,7 @@ export async function openBooks(
     db,
     shopId: shop.id,
     memberId: member.id,
+    role: member.role,
     billLetter,
     timeZone: shop.timeZone,
     now,
@@ -55,4 +57,14 @@ export async function openBooks(
     newId: idMaker(randomBytes),
     saveListeners: new Set(),
   };
+}
+
+/** Does what the user asked for in one transaction, and then tells the screens and the sync loop. */
+export async function changeBooks<T>(
+  books: Books,
+  work: (tx: Db) => Promise<T>,
+): Promise<T> {
+  const result = await books.db.transaction().execute(work);
+  books.saveListeners.forEach(listener => listener());
+  return result;
 }

@@ -1,17 +1,16 @@
 import {Refusal} from '@i18n/refusal';
 import type {Books} from './books';
 import {readPartyBalance} from './parties';
-import {save} from './save';
+import {amend} from './save';
 
 /** Hides a party that has nothing due. Its record and entries stay. */
 export async function deleteParty(
   books: Books,
   partyId: string,
 ): Promise<void> {
-  const {party, balance} = await readPartyBalance(books.db, partyId);
+  const {balance} = await readPartyBalance(books.db, partyId);
   if (balance !== 0) throw new Refusal('parties.settleToDelete');
-  await save(books, 'parties', {
-    ...party,
+  await amend(books, 'parties', partyId, {
     deletedAt: books.now().toISOString(),
   });
 }

@@ -2,6 +2,7 @@ import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
 
 import type {Entry, NamedEntry} from '@domain/records';
 import type {Books} from './books';
+import {noLongerThere} from './records';
 import type {BookTables, Db} from './tables';
 
 export type EntryQuery = SelectQueryBuilder<BookTables, 'entries', object>;
@@ -65,6 +66,6 @@ export async function readEntry(
   const [entry] = await withNames(
     books.db.selectFrom('entries').where('id', '=', entryId),
   );
-  if (!entry) throw new Error('No such entry');
+  if (!entry) throw noLongerThere();
   return entry;
 }

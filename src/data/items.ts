@@ -1,7 +1,7 @@
 import type {Entry, Item} from '@domain/records';
 import type {Stock} from '@domain/stock';
 import type {Books} from './books';
-import {readRecords} from './records';
+import {noLongerThere, readRecords} from './records';
 
 export interface StockedItem extends Item, Stock {
   nameKey: string;
@@ -33,7 +33,7 @@ export async function readItem(
   itemId: string,
 ): Promise<StockedItem> {
   const [item] = await readItems(books, itemId);
-  if (!item) throw new Error('No such item');
+  if (!item) throw noLongerThere();
   return item;
 }
 

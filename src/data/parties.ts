@@ -3,15 +3,16 @@ import {sql} from 'kysely';
 import {
   ageBalance,
   ageingHorizon,
+  pastDueOf,
   type Ageing,
-  type Posting,
 } from '@domain/ageing';
-import {isAdvance, isHidden} from '@domain/balances';
+import {isHidden} from '@domain/balances';
 import type {Day} from '@domain/days';
 import {groupBy} from '@domain/groupBy';
 import type {Paisa} from '@domain/money';
 import type {Party} from '@domain/records';
 import type {Books} from './books';
+import {noLongerThere} from './records';
 import type {BookTables, Db} from './tables';
 
 export interface PartySummary extends Omit<BookTables['parties'], 'body'> {
@@ -36,13 +37,12 @@ const BALANCE = sql<Paisa>`openingBalance + coalesce(partyTotals.amount, 0)`.as(
 async function readPostingsNotYetDue(
   db: Db,
   today: Day,
-): Promise<Map<string, Posting[]>> {
-  const {rows} = await sql<Posting & {partyId: string}>`
-    select entries.partyId, entries.id as entryId, date, partyEffect as amount
+): Promise<Map<string, {amount: Paisa}[]>> {
+  const {rows} = await sql<{partyId: string; amount: Paisa}>`
+    select entries.partyId, partyEffect as amount
     from entries cross join parties on parties.id = entries.partyId
     where date >= date(${today}, -(select max(creditDays) from parties) || ' days')
       and date >= date(${today}, -creditDays || ' days')
-    order by date
   `.execute(db);
   return groupBy(rows, row => row.partyId);
 }
@@ -72,18 +72,14 @@ export function listParties(books: Books): Promise<PartySummary[]> {
     const recent = await readPostingsNotYetDue(db, today);
 
     const shown = rows.filter(row => !isHidden(row, row.balance));
-    return shown.map((row, at) => {
-      const isOwed = row.balance !== 0 && !isAdvance(row.type, row.balance);
-      return Object.assign(row, {
-        pastDue: isOwed
-          ? ageBalance(row, row.balance, recent.get(row.id) ?? [], today)
-              .pastDue
-          : 0,
+    return shown.map((row, at) =>
+      Object.assign(row, {
+        pastDue: pastDueOf(row, row.balance, recent.get(row.id) ?? [], today),
         sharesName:
           shown[at - 1]?.nameKey === row.nameKey ||
           shown[at + 1]?.nameKey === row.nameKey,
-      });
-    });
+      }),
+    );
   });
 }
 
@@ -96,7 +92,7 @@ export async function readPartyBalance(
     .leftJoin('partyTotals', 'partyId', 'id')
     .select(['body', BALANCE])
     .where('id', '=', partyId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(noLongerThere);
   return {party: JSON.parse(body), balance};
 }
 

@@ -1,6 +1,12 @@
 import type {Records, Table} from '@domain/records';
+import {Refusal} from '@i18n/refusal';
 import {anyOf} from './sql';
 import type {Db} from './tables';
+
+/** A record can leave the phone while a screen shows it: the server may refuse it, or take it out of a clerk's sight. */
+export function noLongerThere(): Refusal {
+  return new Refusal('server.not_found');
+}
 
 export function fromBodies<R>(rows: {body: string}[]): R[] {
   return rows.map(row => JSON.parse(row.body));
@@ -31,6 +37,6 @@ export async function readRecord<T extends Table>(
     .selectFrom<Table>(table)
     .select('body')
     .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(noLongerThere);
   return JSON.parse(row.body);
 }

@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {messageFor} from '@i18n/refusal';
 import {openShop, rs} from '@test/support/shop';
 import {newEntry} from './blanks';
+import {readEntry} from './entries';
 import {readHome} from './home';
 import {save} from './save';
 import {readVersions} from './versions';
@@ -72,6 +73,19 @@ test("an edit's outbox row names the version that it was made from", async () =>
     null,
     rent.updatedAt,
   ]);
+});
+
+test('two changes at once to different fields of an entry both stand', async () => {
+  const shop = await openShop();
+  const goods = await shop.gave(await shop.addParty('Bilal'), 350);
+  await Promise.all([
+    shop.edit(goods, {total: rs(400)}),
+    shop.edit(goods, {note: 'Rice'}),
+  ]);
+  expect(await readEntry(shop.books, goods.id)).toMatchObject({
+    total: rs(400),
+    note: 'Rice',
+  });
 });
 
 test('a void entry stays void', async () => {

@@ -13,7 +13,7 @@ import type {
 import {RECORD_SCHEMAS} from '@domain/schemas';
 import {Refusal} from '@i18n/refusal';
 import {takeBillNo} from './billNumbers';
-import type {Books} from './books';
+import {changeBooks, type Books} from './books';
 import {readRecord, readRecords} from './records';
 import {inBatches} from './sql';
 import {storeRecords} from './store/storeRecords';
@@ -95,69 +95,83 @@ function isUnchanged(
   );
 }
 
-/**
- * Saves new or edited records, each named once: all of them or none. One transaction writes the
- * records, their history, the cached figures and the outbox. Saving the same thing twice adds nothing.
- */
-export async function saveAll(
+/** Writes the records, their history, the cached figures and the outbox. */
+async function write(
+  tx: Db,
   books: Books,
   changes: readonly UnsavedChange[],
 ): Promise<void> {
-  await books.db.transaction().execute(async tx => {
-    const current = await readCurrent(tx, changes);
-    const reopened = await takeReopened(tx, [...current.values()]);
-    const saved: Change[] = [];
-    for (const change of changes) {
-      const {table} = change;
-      const before = current.get(change.record.id);
-      const fields = await checked(tx, books, change, before);
-      if (reopened.has(fields.id) || !isUnchanged(table, fields, before))
-        saved.push({
-          table,
-          record: {...fields, ...stamp(books, before)},
-        } as Change);
-    }
+  const current = await readCurrent(tx, changes);
+  const reopened = await takeReopened(tx, [...current.values()]);
+  const saved: Change[] = [];
+  for (const change of changes) {
+    const {table} = change;
+    const before = current.get(change.record.id);
+    const fields = await checked(tx, books, change, before);
+    if (reopened.has(fields.id) || !isUnchanged(table, fields, before))
+      saved.push({
+        table,
+        record: {...fields, ...stamp(books, before)},
+      } as Change);
+  }
 
-    await storeRecords(tx, saved, books.timeZone);
-    await keepVersions(
-      tx,
-      saved.map(({record}) => ({record, superseded: false})),
-    );
-    const ops = saved.map(({table, record}) => ({
-      id: record.versionId,
-      tableName: table,
-      recordId: record.id,
-      baseUpdatedAt: current.get(record.id)?.updatedAt ?? null,
-      baseVersionId: current.get(record.id)?.versionId ?? null,
-      ...reopened.get(record.id),
-      payload: JSON.stringify(record),
-    }));
-    await inBatches(ops, batch => tx.insertInto('outbox').values(batch));
-    await queuePhotos(tx, 'upload', saved);
-  });
-  books.saveListeners.forEach(listener => listener());
+  await storeRecords(tx, saved, books.timeZone);
+  await keepVersions(
+    tx,
+    saved.map(({record}) => ({record, superseded: false})),
+  );
+  const ops = saved.map(({table, record}) => ({
+    id: record.versionId,
+    tableName: table,
+    recordId: record.id,
+    baseUpdatedAt: current.get(record.id)?.updatedAt ?? null,
+    baseVersionId: current.get(record.id)?.versionId ?? null,
+    ...reopened.get(record.id),
+    payload: JSON.stringify(record),
+  }));
+  await inBatches(ops, batch => tx.insertInto('outbox').values(batch));
+  await queuePhotos(tx, 'upload', saved);
 }
 
-/** Saves one record, and gives it as it now stands. */
-export async function save<T extends Table>(
+async function writeOne<T extends Table>(
+  tx: Db,
   books: Books,
   table: T,
   record: Unsaved<Records[T]>,
 ): Promise<Records[T]> {
   const change = {table, record} as unknown as UnsavedChange;
-  await saveAll(books, [change]);
-  return readRecord(books.db, table, change.record.id);
+  await write(tx, books, [change]);
+  return readRecord(tx, table, change.record.id);
+}
+
+/** Saves new or edited records, each named once: all of them or none. Saving the same thing twice adds nothing. */
+export function saveAll(
+  books: Books,
+  changes: readonly UnsavedChange[],
+): Promise<void> {
+  return changeBooks(books, tx => write(tx, books, changes));
+}
+
+/** Saves one record, and gives it as it now stands. */
+export function save<T extends Table>(
+  books: Books,
+  table: T,
+  record: Unsaved<Records[T]>,
+): Promise<Records[T]> {
+  return changeBooks(books, tx => writeOne(tx, books, table, record));
 }
 
 /** Changes some fields of a record, and leaves the rest as they stand now. */
-export async function amend<T extends Table>(
+export function amend<T extends Table>(
   books: Books,
   table: T,
   id: string,
   fields: Partial<Unsaved<Records[T]>>,
 ): Promise<Records[T]> {
-  return save(books, table, {
-    ...(await readRecord(books.db, table, id)),
-    ...fields,
-  });
+  return changeBooks(books, async tx =>
+    writeOne(tx, books, table, {
+      ...(await readRecord(tx, table, id)),
+      ...fields,
+    }),
+  );
 }

@@ -14,6 +14,8 @@ export async function inBatches<T>(
 }
 
 /** A list of any length for `in`, bound as one value. */
-export function anyOf(values: Iterable<string>): RawBuilder<string> {
+export function anyOf<T extends string | number>(
+  values: Iterable<T>,
+): RawBuilder<T> {
   return sql`(select value from json_each(${JSON.stringify([...values])}))`;
 }

@@ -68,7 +68,7 @@ export interface BookTables {
   };
   outbox: OpRow & {
     seq: Generated<number>;
-    /** The server took it once, and has since been restored from a backup. */
+    /** It was made before the server was restored from a backup. */
     resent: Generated<0 | 1>;
   };
   /** Kept in case the server is restored from a backup. `sentAt` is by the server's clock. */

@@ -17,10 +17,7 @@ import {useSettings} from '@/store/settings';
 export function useRunningSync(): Sync | null {
   const queries = useQueryClient();
   const {serverUrl, photoFiles, network} = useServices();
-  const {
-    books,
-    member: {role},
-  } = useOpenShop();
+  const {books} = useOpenShop();
   const {showBoundary} = useErrorBoundary();
   const [sync, setSync] = useState<Sync | null>(null);
 
@@ -28,7 +25,6 @@ export function useRunningSync(): Sync | null {
     const ending = new AbortController();
     const opening = Sync.open({
       books,
-      role,
       photoFiles,
       api: createApi(serverUrl, useToken.getState().token, ending.signal),
       cashWalletName: () =>
@@ -38,7 +34,7 @@ export function useRunningSync(): Sync | null {
     });
     opening.then(setSync, showBoundary);
     return () => ending.abort();
-  }, [books, role, photoFiles, serverUrl, queries, showBoundary]);
+  }, [books, photoFiles, serverUrl, queries, showBoundary]);
 
   useEffect(() => {
     if (!sync) return;

@@ -1,6 +1,7 @@
 import axios from 'axios';
 
 import {nodeServices} from '@dev/localBooks';
+import {memoryPhotos} from '@dev/nodeSync';
 import {OWNER_PERMS} from '@domain/members';
 import {TABLES} from '@domain/records';
 import {createApi} from '@/api/client';
@@ -32,20 +33,6 @@ export const SIGNALS = {
     request.url.startsWith(path) ? cut() : send(request),
 };
 
-function photoFolder(photos) {
-  return {
-    uriOf: async name => (photos.has(name) ? name : null),
-    write: async (name, content) => void photos.set(name, Buffer.from(content)),
-    remove: async name => void photos.delete(name),
-    async formWith(name) {
-      if (!photos.has(name)) return null;
-      const form = new FormData();
-      form.append('file', new Blob([photos.get(name)]), name);
-      return form;
-    },
-  };
-}
-
 /** A signed-in client's phone: real SQLite and the app's own loop, which runs a round when `sync` is called. */
 export async function phoneOf(
   server,
@@ -64,8 +51,7 @@ export async function phoneOf(
   const engine = await Sync.open({
     books,
     api,
-    role: me.member.role,
-    photoFiles: photoFolder(photos),
+    photoFiles: memoryPhotos(photos),
     cashWalletName: () => 'Cash',
     onBooksChanged() {},
     onPhotosChanged() {},

@@ -144,16 +144,19 @@ test('the folder never gives one name to two photos', async () => {
 });
 
 describe('after the database is restored from a dump', () => {
-  let owner, clerk, bilal, restore;
+  let owner, clerk, bilal, addClerk, restore;
   beforeEach(async () => {
-    const shop = await syncedShop(server);
-    ({owner, bilal} = shop);
-    clerk = await shop.addClerk();
+    ({owner, bilal, addClerk} = await syncedShop(server));
+    clerk = await addClerk();
     await owner.gave(bilal, 100);
     await owner.sync();
+    backUp();
+  });
+
+  function backUp() {
     const dump = dumpOf(server.database.url);
     restore = () => loadDump(server.database.url, dump);
-  });
+  }
 
   test('the epoch has changed by itself', async () => {
     const {epoch} = await pull(owner.client);
@@ -203,6 +206,34 @@ describe('after the database is restored from a dump', () => {
 
     await clerk.sync();
     expect(await totalsOn(owner)).toEqual([100, 200]);
+  });
+
+  test("a clerk's lost sale stays theirs, though the owner's unsent edit of it arrives first", async () => {
+    const seller = await addClerk({sell: true});
+    backUp();
+    const sale = await seller.sell([['Tea', 1, 50]]);
+    await syncAll(seller, owner);
+    restore();
+    await owner.edit(sale, {note: 'For the mosque'});
+    await syncAll(owner, seller);
+
+    expect(await seller.refused()).toEqual([]);
+    expect(await seller.entries()).toMatchObject([{note: 'For the mosque'}]);
+  });
+
+  test("an absent clerk's lost void is listed, though a later edit that it beat is sent again", async () => {
+    await clerk.sync();
+    const [goods] = await clerk.entries();
+    await clerk.void(goods);
+    await clerk.sync();
+    await owner.edit(goods, {note: 'Rice'});
+    await owner.sync();
+    restore();
+    await owner.sync();
+
+    expect(await owner.refused()).toMatchObject([
+      {code: 'lost', change: {record: {status: 'void'}}},
+    ]);
   });
 
   test('a bill letter that was given after the backup is not given again', async () => {

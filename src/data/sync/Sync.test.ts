@@ -215,6 +215,17 @@ describe("a clerk's phone", () => {
     expect([await clerk.totals(), clerk.status().waiting]).toEqual([[50], 0]);
   });
 
+  test('gets back an entry that it lost sight of only between two pulls', async () => {
+    await clerk.edit(payment, {note: 'Loan'});
+    await allow(clerk, {sell: true});
+    clerk.signal = SIGNALS.noneFor('/sync/pull');
+    await clerk.sync();
+    await allow(clerk, {sell: true, parties: true});
+    clerk.signal = SIGNALS.good;
+    await clerk.sync();
+    expect((await clerk.accountOf(bilal)).balance).toBe(rs(-350));
+  });
+
   test("has the owner's books once it is given Reports", async () => {
     await owner.cashOut('Rent', 9000);
     await owner.addWallet('Bank', 'bank', 5000);

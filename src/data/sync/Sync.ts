@@ -1,7 +1,6 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import {LIMITS} from '@domain/limits';
-import type {Member} from '@domain/members';
 import {messageFor} from '@i18n/refusal';
 import {ApiError} from '@/api/client';
 import {addWalletIfNone} from '../firstWallet';
@@ -19,7 +18,6 @@ import {
 } from './status';
 
 export interface SyncParts extends PhotoParts {
-  role: Member['role'];
   cashWalletName(): string;
   /** Something from the server has changed what the screens should show. */
   onBooksChanged(): void;
@@ -85,14 +83,15 @@ export class Sync {
   }
 
   private async round(): Promise<boolean> {
-    const {books, role, cashWalletName, onBooksChanged} = this.parts;
+    const {books, cashWalletName, onBooksChanged} = this.parts;
     try {
       await this.exchange();
       if (await requeueUnblocked(books)) {
         onBooksChanged();
         await this.exchange();
       }
-      if (role === 'owner') await addWalletIfNone(books, cashWalletName());
+      if (books.role === 'owner')
+        await addWalletIfNone(books, cashWalletName());
       await this.report({problem: null});
       this.startPhotos();
       return true;
@@ -137,12 +136,11 @@ export class Sync {
   }
 
   private async pullAll(): Promise<'level' | 'startedAgain'> {
-    const {books, api, role, onBooksChanged} = this.parts;
+    const {books, api, onBooksChanged} = this.parts;
     while (true) {
       const {page, startedAgain} = await pullNext(
         books,
         api,
-        role,
         Math.ceil(LIMITS.changesInPull * this.pace),
       );
       this.speedUp();

@@ -32,7 +32,7 @@ export async function forgetAttachments(
 ): Promise<void> {
   const all = tx.deleteFrom('attachments').returning(['id', 'body']);
   const rows = await (
-    entryIds ? all.where('entryId', 'in', entryIds) : all
+    entryIds ? all.where('entryId', 'in', anyOf(entryIds)) : all
   ).execute();
   await tx
     .deleteFrom('versions')

@@ -1,5 +1,4 @@
-import {PERMISSIONS, type Member} from '@domain/members';
-import {haveSameSight} from '@domain/sight';
+import {PERMISSIONS} from '@domain/members';
 import {isGone, type PullAnswer, type PulledChange} from '@domain/sync';
 import type {Api} from '@/api/client';
 import {pullPage} from '@/api/sync';
@@ -8,6 +7,7 @@ import type {Db} from '../tables';
 import {keepVersions, markSuperseded} from '../versions';
 import {followServer} from './standing';
 import {
+  hasNewSight,
   startAgainAfterServerRestore,
   startAgainWithNewSight,
   strikeOffFound,
@@ -74,7 +74,6 @@ export interface Pulled {
 export async function pullNext(
   books: Books,
   api: Api,
-  role: Member['role'],
   limit: number,
 ): Promise<Pulled> {
   const state = await readSyncState(books.db);
@@ -88,14 +87,12 @@ export async function pullNext(
 
   const {epoch, receipt, perms, phones} = page;
   const wasRestored = state.epoch !== null && state.epoch !== epoch;
-  const hasNewSight =
-    state.perms !== null &&
-    !haveSameSight({role, perms: state.perms}, {role, perms});
-  const startedAgain = wasRestored || hasNewSight;
+  const isNewSight = hasNewSight(books, state, perms);
+  const startedAgain = wasRestored || isNewSight;
 
   await books.db.transaction().execute(async tx => {
-    if (wasRestored) await startAgainAfterServerRestore(tx, books, role);
-    if (hasNewSight) await startAgainWithNewSight(tx, books);
+    if (wasRestored) await startAgainAfterServerRestore(tx, books);
+    if (isNewSight) await startAgainWithNewSight(tx, books);
     if (!startedAgain) await storePage(tx, books, page);
     await changeSyncState(tx, {epoch, receipt, perms, phones});
   });

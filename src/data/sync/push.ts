@@ -5,9 +5,11 @@ import type {FailedOp, Op, OpResult, PushAnswer} from '@domain/sync';
 import {ApiError, type Api} from '@/api/client';
 import {pushOps} from '@/api/sync';
 import type {Books} from '../books';
+import {anyOf} from '../sql';
 import type {BookTables, Db} from '../tables';
 import {OP_COLUMNS} from './outbox';
 import {followServer, type Standing} from './standing';
+import {hasNewSight, startAgainWithNewSight} from './startAgain';
 import {changeSyncState, readSyncState} from './state';
 
 type Queued = Selectable<BookTables['outbox']>;
@@ -57,7 +59,7 @@ function answers(batch: Queued[], {results, failed}: PushAnswer): boolean {
 }
 
 async function markSent(tx: Db, ops: Queued[], now: Instant): Promise<void> {
-  const seqs = ops.map(op => op.seq);
+  const seqs = anyOf(ops.map(op => op.seq));
   await tx
     .insertInto('sentOps')
     .columns([...OP_COLUMNS, 'sentAt'])
@@ -75,14 +77,19 @@ async function markSent(tx: Db, ops: Queued[], now: Instant): Promise<void> {
     .execute();
 }
 
-/** The records that don't stand as this phone last wrote them. */
+/** The edited records that don't stand as this phone last wrote them. */
 function corrections(batch: Queued[], results: OpResult[]): Standing[] {
   const lastWord = new Map(
-    results.map(({record}, at) => [record.id, {op: batch[at], record}]),
+    results.map(({record}, at) => [
+      batch[at].recordId,
+      {op: batch[at], record},
+    ]),
   );
-  return [...lastWord.values()]
-    .filter(({op, record}) => JSON.stringify(record) !== op.payload)
-    .map(({op, record}) => ({table: op.tableName, record}));
+  return [...lastWord.values()].flatMap(({op, record}) =>
+    record && JSON.stringify(record) !== op.payload
+      ? [{table: op.tableName, record}]
+      : [],
+  );
 }
 
 async function markRefused(
@@ -128,7 +135,8 @@ export async function pushBatch(
   const answer = await pushOps(api, batch.map(opOf), state.receipt);
   if (!answers(batch, answer)) throw new ApiError('unreachable');
 
-  const {results, failed, epoch, receipt, now} = answer;
+  const {results, failed, epoch, receipt, now, perms} = answer;
+  const isNewSight = hasNewSight(books, state, perms);
   const standing = corrections(batch, results);
   await books.db.transaction().execute(async tx => {
     await markSent(tx, batch.slice(0, results.length), now);
@@ -141,7 +149,9 @@ export async function pushBatch(
       });
     }
     await followServer(tx, standing, books.timeZone);
-    await changeSyncState(tx, {epoch, receipt});
+    // The old permissions may be back by the next pull, which would then not replace what this answer hid.
+    if (isNewSight) await startAgainWithNewSight(tx, books);
+    await changeSyncState(tx, {epoch, receipt, perms});
   });
-  return standing.length > 0 ? 'corrected' : 'sent';
+  return standing.length > 0 || isNewSight ? 'corrected' : 'sent';
 }

@@ -2,7 +2,7 @@
 import {earlierOf} from '@domain/conflicts';
 import type {Change, Entry} from '@domain/records';
 import {referencesOf} from '@domain/sync';
-import type {Books} from '../books';
+import {changeBooks, type Books} from '../books';
 import {readRecords} from '../records';
 import {anyOf} from '../sql';
 import type {BookTables, Db, OpRow} from '../tables';
@@ -55,16 +55,15 @@ async function requeue(
   await showOutbox(tx, timeZone);
 }
 
-/** Does something to the list, with nothing reopened, and tells the screens and the loop. */
-async function changeList(
+/** Does something to the list, with nothing reopened. */
+function changeList(
   books: Books,
   work?: (tx: Db) => Promise<unknown>,
 ): Promise<void> {
-  await books.db.transaction().execute(async tx => {
+  return changeBooks(books, async tx => {
     await putAwayReopened(tx, books.timeZone);
     await work?.(tx);
   });
-  books.saveListeners.forEach(listener => listener());
 }
 
 export function retryRefused(books: Books, opIds: string[]): Promise<void> {

@@ -1,6 +1,6 @@
 /** A refused change is edited in the usual form, which reads from the books. So it goes back into them for that long. */
 import type {AnyRecord} from '@domain/records';
-import {readRecords} from '../records';
+import {noLongerThere, readRecords} from '../records';
 import {anyOf} from '../sql';
 import {storeRecords} from '../store/storeRecords';
 import type {Db, OpRow} from '../tables';
@@ -48,7 +48,7 @@ export async function reopen(
     .selectFrom('refusedOps')
     .selectAll()
     .where('id', '=', opId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(noLongerThere);
   const displaced = (await inBooks(tx, op)) ?? {id: op.recordId, gone: true};
   await tx
     .updateTable('refusedOps')

@@ -2,7 +2,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
-import {sqliteFile} from '@dev/sqliteFile';
+import {copyAsFormat1} from '@test/support/format1';
 import {logoPng} from '@test/support/logoPng';
 import {download} from '@test/support/ops';
 import {serverOn} from '@test/support/server';
@@ -17,9 +17,7 @@ import {
   syncedShop,
 } from '@test/support/syncedPhone';
 import {firstWallet} from '../firstWallet';
-import {BOOK_MIGRATIONS} from '../migrations';
 import {amend, save} from '../save';
-import {connect} from '../sqlite';
 import {listWallets} from '../wallets';
 
 const server = serverOn('memory');
@@ -142,29 +140,18 @@ test('a database that is rolled back in place is found out, even after new chang
 });
 
 describe('books of format 1, with their outbox', () => {
-  /** Copies books into a file that has only the first format's tables and columns. */
-  async function copyAsFormat1(books) {
-    const old = await connect(sqliteFile(path), BOOK_MIGRATIONS.slice(0, 1));
-    for (const {name, columns} of await old.introspection.getTables()) {
-      const kept = columns
-        .map(column => column.name)
-        .filter(column => column !== 'tries');
-      const rows = await books.db.selectFrom(name).select(kept).execute();
-      if (rows.length > 0) await old.insertInto(name).values(rows).execute();
-    }
-    await old.destroy();
-  }
-
   let phone, logoUrl;
   beforeEach(async () => {
+    const pathBefore = join(folder, 'before.db');
     const before = await phoneOf(server, await server.newOwner(), {
+      path: pathBefore,
       signal: SIGNALS.none,
     });
     await before.edit(await before.gave(await before.addParty('Bilal'), 350), {
       total: rs(400),
     });
     logoUrl = await addLogo(before);
-    await copyAsFormat1(before.books);
+    await copyAsFormat1(pathBefore, path);
     phone = await phoneOf(server, before.client, {
       path,
       signal: SIGNALS.none,

@@ -3,7 +3,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactNode} from 'react';
 
-import {MAX_MEMBERS} from '@domain/members';
+import {LIMITS} from '@domain/limits';
 import {MemberRow} from '@/components/staff/MemberRow';
 import {useMembers} from '@/components/staff/useMembers';
 import {Badge} from '@/components/ui/Badge';
@@ -24,10 +24,10 @@ export function StaffScreen({navigation}: ScreenProps<'Staff'>): ReactNode {
   const format = useFormat();
   const members = useMembers();
   const clerks = members.data?.filter(({role}) => role === 'staff') ?? [];
-  const isFull = (members.data?.length ?? 0) >= MAX_MEMBERS;
+  const isFull = (members.data?.length ?? 0) >= LIMITS.members;
 
   const invite = isFull ? (
-    <Notice text={t('staff.full', {most: MAX_MEMBERS})} />
+    <Notice text={t('staff.full', {most: LIMITS.members})} />
   ) : (
     <Button
       icon={UserRoundPlus}
