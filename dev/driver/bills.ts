@@ -47,7 +47,7 @@ export async function changeLine(
   name: string,
   figures: LineFigures,
 ): Promise<void> {
-  await phone.tap(phone.t('bills.changeLine', {name}));
+  await phone.tap(`${phone.t('bills.changeLine', {name})}:…`);
   await fillLineSheet(phone, figures);
 }
 

@@ -13,6 +13,9 @@ export const SWITCHES = {
   noWhatsApp: 'WhatsApp not installed',
   pdfFails: 'Making a PDF fails',
   diskFull: 'Storage full',
+  readsStall: 'Reading storage stalls',
+  readsFail: 'Reading storage fails',
+  namesGarbled: 'Names are misread, so Parties throws',
 };
 
 export type Switches = Partial<Record<keyof typeof SWITCHES, boolean>> & {

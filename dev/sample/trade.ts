@@ -25,6 +25,9 @@ const rs = (rupees: number): Paisa => rupees * 100;
 const roundDown = (amount: Paisa, rupees: number): Paisa =>
   amount - (amount % rs(rupees));
 
+/** What the drawer and the mobile wallet keep when their takings go to the bank. */
+const KEPT_AT_HAND = rs(8000);
+
 /** Three months of a general store's trade, ending today. */
 export function sampleTrade(
   books: Pick<Books, 'newId' | 'now' | 'today'>,
@@ -35,7 +38,7 @@ export function sampleTrade(
   const cash = newWallet(books, {
     name: 'Cash',
     kind: 'cash',
-    openingBalance: rs(60_000),
+    openingBalance: rs(12_000),
   });
   const jazzCash = newWallet(books, {
     name: 'JazzCash',
@@ -46,7 +49,7 @@ export function sampleTrade(
   const bank = newWallet(books, {
     name: 'Bank',
     kind: 'bank',
-    openingBalance: rs(150_000),
+    openingBalance: rs(80_000),
   });
   const items = GOODS.map(([name, unit, cost, price]) =>
     newItem(books, {
@@ -169,11 +172,8 @@ export function sampleTrade(
     const party = suppliers[supplier];
     deal(date, party, {
       direction: 'gave',
-      amount: roundDown(
-        Math.min(-level[party.id], level[cash.id] - rs(5000)),
-        1000,
-      ),
-      means: cash.id,
+      amount: roundDown(Math.min(-level[party.id], level[bank.id]), 1000),
+      means: bank.id,
     });
     const lines = items
       .filter(
@@ -214,23 +214,27 @@ export function sampleTrade(
     });
   }
 
-  for (let day = 0; day < DAYS; day++) {
-    const date = addDays(firstDay, day);
-    if (date.endsWith('-03')) spend(date, 'Rent', 15_000, bank.id);
-    if (date.endsWith('-12')) spend(date, 'Electricity', 6200, jazzCash.id);
-    if (day % 3 === 1) restock(date, ((day - 1) / 3) % suppliers.length);
-    for (let sales = random.int(4, 7); sales > 0; sales--) sell(date);
-    if (level[jazzCash.id] > rs(40_000)) {
+  function bankSurplus(date: Day, walletId: string): void {
+    const surplus = roundDown(level[walletId] - KEPT_AT_HAND, 10_000);
+    if (surplus > 0)
       write(date, {
         kind: 'transfer',
-        total: rs(30_000),
-        paid: rs(30_000),
-        walletId: jazzCash.id,
-        toWalletId: cash.id,
+        total: surplus,
+        paid: surplus,
+        walletId,
+        toWalletId: bank.id,
       });
-    }
-    if (random.chance(0.3))
-      spend(date, 'Tea and lunch', 50 * random.int(4, 9), cash.id);
+  }
+
+  for (let day = 0; day < DAYS; day++) {
+    const date = addDays(firstDay, day);
+    if (day % 30 === 4) spend(date, 'Rent', 15_000, bank.id);
+    if (day % 30 === 13) spend(date, 'Electricity', 6200, jazzCash.id);
+    if (day % 30 === 26) spend(date, 'Household', 25_000, bank.id);
+    for (const wallet of [cash, jazzCash]) bankSurplus(date, wallet.id);
+    if (day % 3 === 0) restock(date, (day / 3) % suppliers.length);
+    for (let sales = random.int(4, 7); sales > 0; sales--) sell(date);
+    spend(date, 'Tea and lunch', 50 * random.int(4, 9), cash.id);
     for (let sales = random.int(2, 3); sales > 0; sales--)
       sell(date, random.pick(customers));
     if (random.chance(0.2))

@@ -1,4 +1,9 @@
-import type {Browser, ViewportSize} from '@playwright/test';
+import {
+  expect,
+  type Browser,
+  type Locator,
+  type ViewportSize,
+} from '@playwright/test';
 
 import type {Language} from '@domain/languages';
 import {Phone} from '../driver/Phone';
@@ -18,12 +23,19 @@ export interface Setting {
 
 /** Long enough for a sheet or a dialog to come to rest. */
 const SETTLE_MS = 500;
+const PATIENCE_MS = 60_000;
 
 /** Text at 130%. A browser has no font scale, so each of the app's sizes is restated. */
-const LARGE_TEXT = [11, 12, 13, 14, 16, 18, 21, 24, 28, 36]
+const LARGE_TEXT = [11, 12, 13, 14, 16, 18, 21, 24, 36]
   .map(size => `.text-\\[${size}px\\] {font-size: ${size * 1.3}px}`)
   .concat('input {zoom: 1.3; min-height: 42px !important}')
   .join('\n');
+
+function skeletonsAndToasts({page, t}: Phone): Locator {
+  return page
+    .getByRole('progressbar', {name: t('common.loading'), exact: true})
+    .or(page.getByRole('status'));
+}
 
 export async function runTour(
   tour: Tour,
@@ -46,14 +58,22 @@ export async function runTour(
     return phone;
   }
 
+  async function drawAsItIs(name: string, phone = phones[0]): Promise<void> {
+    await phone.page.waitForTimeout(SETTLE_MS);
+    await onScreen(name, phone);
+  }
+
   async function draw(name: string, phone = phones[0]): Promise<void> {
     await phone.page.waitForTimeout(SETTLE_MS);
+    await expect(skeletonsAndToasts(phone)).toHaveCount(0, {
+      timeout: PATIENCE_MS,
+    });
     await onScreen(name, phone);
   }
 
   try {
     const phone = await newPhone();
-    await tour({phone, t: phone.t, language, newPhone, draw});
+    await tour({phone, t: phone.t, language, newPhone, draw, drawAsItIs});
   } finally {
     for (const phone of phones) await phone.page.close();
     await server.close();

@@ -9,8 +9,10 @@ export interface Stage {
   language: Language;
   /** Another phone on the same server. */
   newPhone(): Promise<Phone>;
-  /** Draws what a phone shows, the first one unless told. */
+  /** Draws what a phone shows, the first one unless told, once it has loaded and the toast of a save has gone. */
   draw(name: string, phone?: Phone): Promise<void>;
+  /** For a picture of a skeleton or a toast. */
+  drawAsItIs(name: string, phone?: Phone): Promise<void>;
 }
 
 /** Walks through a feature's screens. Each file in `tours/` exports one, as `tour`. */

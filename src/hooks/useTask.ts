@@ -1,9 +1,11 @@
 import {useRef, useState} from 'react';
 
+import {useDialog} from '@/store/dialog';
 import {showFailure} from '@/store/toast';
 
 export interface Task<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
+  /** False while the work waits for the answer to a question. */
   busy: boolean;
 }
 
@@ -13,19 +15,20 @@ export function useTask<Args extends unknown[]>(
   onFailure: (error: unknown) => void = showFailure,
 ): Task<Args> {
   const running = useRef(false);
-  const [busy, setBusy] = useState(false);
+  const [started, setStarted] = useState(false);
+  const busy = useDialog(({asked}) => started && asked.length === 0);
 
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    setStarted(true);
     try {
       await work(...args);
     } catch (error) {
       onFailure(error);
     } finally {
       running.current = false;
-      setBusy(false);
+      setStarted(false);
     }
   }
   return {run, busy};

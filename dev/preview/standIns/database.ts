@@ -3,14 +3,29 @@ import {openDatabaseAsync} from 'expo-sqlite';
 import type {SqlConnection} from '@/services/database';
 import {useSwitches} from '../switches';
 
+async function stallEnded(): Promise<void> {
+  while (useSwitches.getState().readsStall)
+    await new Promise<void>(resolve => setTimeout(resolve, 100));
+}
+
+function withoutName(row: object): object {
+  return 'name' in row ? {...row, name: null} : row;
+}
+
 /** expo-sqlite's browser build, which keeps the books over a reload but can't encrypt them. */
 export async function openDatabase(name: string): Promise<SqlConnection> {
   const db = await openDatabaseAsync(name);
   return {
     async query(sql, values) {
-      if (useSwitches.getState().diskFull && sql === 'commit')
+      const {diskFull, readsFail, namesGarbled} = useSwitches.getState();
+      if (diskFull && sql === 'commit')
         throw new Error('database or disk is full');
-      return db.getAllAsync(sql, values);
+      if (sql.startsWith('select')) {
+        if (readsFail) throw new Error('disk I/O error');
+        await stallEnded();
+      }
+      const rows = await db.getAllAsync<object>(sql, values);
+      return namesGarbled ? rows.map(withoutName) : rows;
     },
     close: () => db.closeAsync(),
   };

@@ -24,7 +24,7 @@ const sale: Tour = async ({phone, t, draw}) => {
     lines: [{item: 'Sugar', qty: '5'}, {item: 'Ghee'}],
   });
   await draw('bill-editor');
-  await phone.tap(t('bills.changeLine', {name: 'Sugar'}));
+  await phone.tap(`${t('bills.changeLine', {name: 'Sugar'})}:…`);
   await draw('bill-line');
   await phone.tap(t('common.done'), t('common.back'), t('home.newSale'));
   await draw('bill-unfinished');
@@ -49,7 +49,7 @@ const history: Tour = async ({phone, t, draw}) => {
   await draw('entry-earlier-version');
   await phone.tap(t('common.close'));
   await draw('entry-history');
-  await phone.tap(t('common.back'), 'Bilal…');
+  await phone.tap(t('common.back'), `Bilal ${t('ledger.bill')}…`);
   await draw('entry-void');
   await phone.tap(t('common.back'));
 };
@@ -90,7 +90,11 @@ const walkIn: Tour = async ({phone, t, draw}) => {
 const payment: Tour = async ({phone, t, draw}) => {
   await openParty(phone, 'Bilal');
   await addDealing(phone, 'got', '1000');
-  await phone.tap(t('common.back'), t('tabs.home'), 'Bilal…');
+  await phone.tap(
+    t('common.back'),
+    t('tabs.home'),
+    `Bilal ${t('ledger.youGot')}…`,
+  );
   await draw('entry-payment');
   await phone.tap(t('common.back'));
 };

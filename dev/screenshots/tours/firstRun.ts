@@ -6,7 +6,8 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('sign-in');
   await phone.tap(`${t('auth.country')}…`);
   await draw('sign-in-country');
-  await phone.tap(t('common.close'));
+  await phone.tap(t('common.close'), t('auth.sendCode'));
+  await draw('sign-in-error');
   await phone.type(t('common.phone'), number);
   await phone.tap(t('auth.sendCode'));
   await phone.type(t('auth.code'), '48');

@@ -1,3 +1,4 @@
+import {writeBill} from '../../driver/bills';
 import {addWallet, cashOut} from '../../driver/cashbook';
 import {addItem, openItem} from '../../driver/items';
 import {LOGINS} from '../../logins';
@@ -7,7 +8,7 @@ const LONGEST_NAME =
   'Super kernel basmati rice, extra long grain, aged two years, in a sewn cloth bag';
 const LARGEST = '999,999,999';
 
-/** Items and the cashbook in a new shop: empty, and then with the longest name and the largest amount. */
+/** Items and the cashbook in a new shop: empty, with the longest name and the largest amount, and sold below zero. */
 export const tour: Tour = async ({phone, t, draw}) => {
   await phone.signIn(LOGINS.newNumber.phone);
   await phone.setUpShop('Karim Kiryana');
@@ -17,7 +18,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await draw('transfer-one-wallet');
   await phone.tap(t('common.close'), t('tabs.items'));
   await draw('items-empty');
-  await addItem(phone, {name: 'Matches'});
+  await addItem(phone, {name: 'Matches', price: '5'});
   await openItem(phone, 'Matches');
   await draw('item-empty');
   await phone.tap(t('common.back'), t('items.low'));
@@ -42,4 +43,10 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await phone.doesNotSee(t('cashbook.whatFor'));
   await phone.sees(`−Rs ${LARGEST}`);
   await draw('cashbook-largest');
+
+  await writeBill(phone, 'sale', {lines: [{item: 'Matches'}]});
+  await phone.tap(t('common.back'), t('tabs.items'), t('items.negative'));
+  await draw('items-negative');
+  await openItem(phone, 'Matches');
+  await draw('item-negative');
 };

@@ -5,7 +5,9 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await phone.signIn(LOGINS.owner.phone);
   await phone.sees(t('home.recent'));
   await draw('home');
-  await phone.tap(t('tabs.parties'));
+  await phone.tap(`${t('ledger.payable')}…`);
+  await draw('parties-payable');
+  await phone.tap(t('common.all'));
   await draw('parties');
   await phone.tap('Bilal…');
   await draw('party');

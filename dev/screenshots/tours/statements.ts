@@ -1,8 +1,7 @@
 import {LOGINS} from '../../logins';
-import {addParty} from '../../driver/parties';
 import type {Tour} from '../tour';
 
-export const tour: Tour = async ({phone, t, newPhone, draw}) => {
+export const tour: Tour = async ({phone, t, draw}) => {
   await phone.signIn(LOGINS.owner.phone);
   await phone.tap(
     t('tabs.parties'),
@@ -32,19 +31,4 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await phone.tap(t('common.cancel'), t('statements.dates'));
   await phone.pickDay(t('statements.to'), '2020-01-01');
   await draw('statement-dates');
-
-  const other = await newPhone();
-  await other.signIn('+923450000001');
-  await other.setUpShop(
-    'Haji Muhammad Abdul Rehman and Sons General Store and Wholesale Merchants Lahore',
-  );
-  await other.tap(t('home.nonePastDue'));
-  await draw('statement-round-empty', other);
-  await other.tap(t('common.back'));
-  await addParty(other, {
-    name: 'Chaudhry Muhammad Akram Gujjar Dairy Farm and Milk Shop near the Railway Station',
-    opening: '999999998.99',
-  });
-  await other.tap(t('statements.open'));
-  await draw('statement-largest', other);
 };

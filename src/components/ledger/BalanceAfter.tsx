@@ -6,6 +6,7 @@ import {useWords} from '@/hooks/useWords';
 import {ValueRow} from '../ui/ValueRow';
 import {balanceTone} from './balanceTone';
 import {Outcome} from './Outcome';
+import {shortName} from './shortName';
 
 /** The balance that saving a form would leave: "Bilal will owe you Rs 1,350". */
 export function BalanceAfter({
@@ -18,7 +19,7 @@ export function BalanceAfter({
   const t = useWords();
   const format = useFormat();
   const owing = t(balance > 0 ? 'ledger.nameWillOwe' : 'ledger.youWillOwe', {
-    name,
+    name: shortName(name),
   });
   return (
     <Outcome>

@@ -7,14 +7,14 @@ import {useWords} from '@/hooks/useWords';
 import {Blank} from './Blank';
 import {Button} from './Button';
 
-/** A calm page for when a screen throws or the books won't open. */
-export function FailurePage({
-  message,
-  onRetry,
-}: {
+interface Props {
   message: MessageKey;
   onRetry(): void;
-}): ReactNode {
+  onBack?(): void;
+}
+
+/** A calm page for when a screen throws or the books won't open. */
+export function FailurePage({message, onRetry, onBack}: Props): ReactNode {
   const t = useWords();
   return (
     <View className="flex-1 justify-center bg-ground px-5">
@@ -23,6 +23,9 @@ export function FailurePage({
         title={t('problems.crashTitle')}
         message={t(message)}>
         <Button label={t('common.tryAgain')} onPress={onRetry} />
+        {onBack && (
+          <Button look="secondary" label={t('common.back')} onPress={onBack} />
+        )}
       </Blank>
     </View>
   );

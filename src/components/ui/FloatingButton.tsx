@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
+import {FLOATING} from '@/theme/shadows';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 
@@ -20,7 +21,7 @@ export function FloatingButton({label, icon, onPress}: Props): ReactNode {
         role="button"
         aria-label={label}
         onPress={() => onPress()}
-        style={{boxShadow: '0 4px 12px rgba(15, 23, 42, 0.25)'}}
+        style={FLOATING}
         className="min-h-14 flex-row items-center gap-2 rounded-full bg-accent px-5 active:bg-accent-pressed">
         <Icon glyph={icon} tone="white" />
         <Text size="strong" tone="white">

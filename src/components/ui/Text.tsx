@@ -8,7 +8,6 @@ import {useLayoutDirection} from './Directed';
 
 const SIZES = {
   hero: 'text-[36px] font-bold',
-  display: 'text-[28px] font-bold',
   title: 'text-[24px] font-bold',
   figure: 'text-[21px] font-bold',
   heading: 'text-[18px] font-bold',

@@ -1,19 +1,33 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useEffect, type ReactNode} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useToast} from '@/store/toast';
+import {useToast, type Toast} from '@/store/toast';
+import {FLOATING} from '@/theme/shadows';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 const SHOWN_MS = {done: 2500, failed: 7000};
 
-/** Shows the latest toast at the top, clear of the keyboard. Taps pass through it. */
+const LOOKS = {
+  done: {role: 'status', box: 'bg-ink', icon: CircleCheck, tone: 'goodBright'},
+  failed: {role: 'alert', box: 'bg-bad-deep', icon: CircleAlert, tone: 'white'},
+} as const;
+
+const TAB_BAR_ROOM = 64;
+const FOOTER_ROOM = 88;
+
+/** Shows the latest toast near the thumb, above the tabs, the main button and the keyboard. Taps pass through it. */
 export function ToastHost(): ReactNode {
   const toast = useToast(state => state.toast);
-  const insets = useSafeAreaInsets();
+  const underKeyboard = useSafeAreaInsets().bottom + TAB_BAR_ROOM;
 
   useEffect(() => {
     if (!toast) return;
@@ -25,24 +39,33 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-  const done = toast.tone === 'done';
+  // It stays mounted between toasts, or it would miss a keyboard that is already open.
+  return (
+    <KeyboardAvoidingView
+      pointerEvents="none"
+      behavior="padding"
+      keyboardVerticalOffset={-underKeyboard}
+      style={StyleSheet.absoluteFill}>
+      <View
+        className="flex-1 items-center justify-end px-7"
+        style={{paddingBottom: underKeyboard + FOOTER_ROOM}}>
+        {toast && <Bubble toast={toast} />}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Bubble({toast}: {toast: Toast}): ReactNode {
+  const {role, box, icon, tone} = LOOKS[toast.tone];
   return (
     <View
-      pointerEvents="none"
-      className="absolute w-full px-4"
-      style={{top: insets.top + 8}}>
-      <View
-        role="status"
-        className={`min-h-[52px] flex-row items-center gap-3 rounded-2xl px-4 py-2.5 ${done ? 'bg-ink' : 'bg-bad-deep'}`}>
-        <Icon
-          glyph={done ? CircleCheck : CircleAlert}
-          tone={done ? 'goodBright' : 'white'}
-        />
-        <Text size="label" tone="white" className="flex-1">
-          {toast.text}
-        </Text>
-      </View>
+      role={role}
+      style={FLOATING}
+      className={`min-h-12 max-w-full flex-row items-center gap-2.5 rounded-3xl py-2.5 px-4 ${box}`}>
+      <Icon glyph={icon} tone={tone} />
+      <Text size="label" tone="white" className="shrink">
+        {toast.text}
+      </Text>
     </View>
   );
 }

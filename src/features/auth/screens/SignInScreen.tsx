@@ -13,9 +13,7 @@ import {requestCode} from '@/api/account';
 import {PhoneField} from '@/components/form/fields';
 import {Button} from '@/components/ui/Button';
 import {LanguageChips} from '@/components/ui/LanguageChips';
-import {Mark} from '@/components/ui/Mark';
 import {Screen} from '@/components/ui/Screen';
-import {Text} from '@/components/ui/Text';
 import {TextButton} from '@/components/ui/TextButton';
 import {useApi} from '@/hooks/useApi';
 import {useServices} from '@/hooks/useServices';
@@ -24,6 +22,7 @@ import {useLanguage, useWords} from '@/hooks/useWords';
 import type {ScreenProps} from '@/navigation/routes';
 import {useSettings} from '@/store/settings';
 import {CountrySheet} from '../components/CountrySheet';
+import {Shopfront} from '../components/Shopfront';
 import {UnsentNotices} from '../components/UnsentNotices';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactNode {
@@ -58,14 +57,8 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactNode {
       footer={
         <Button label={t('auth.sendCode')} busy={sending.busy} onPress={send} />
       }>
-      <View className="grow items-center justify-center gap-2 py-6">
-        <Mark size={84} />
-        <Text role="heading" size="display" className="mt-2">
-          {t('common.appName')}
-        </Text>
-        <Text tone="muted" className="mb-3 text-center">
-          {t('auth.tagline')}
-        </Text>
+      <Shopfront />
+      <View className="items-center">
         <LanguageChips
           value={language}
           onChange={chosen => useSettings.setState({language: chosen})}

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 
+import {PARTY_TYPE_OF} from '@domain/bills';
 import type {Wallet} from '@domain/records';
+import {shortName} from '@/components/ledger/shortName';
 import {ValueRow} from '@/components/ui/ValueRow';
 import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
@@ -13,14 +15,11 @@ interface Props {
 }
 
 /** The one figure to check before Save: the credit, the change, or else the total. */
-export function BillOutcome({
-  bill,
-  wallets,
-  partyName: name = '',
-}: Props): ReactNode {
+export function BillOutcome({bill, wallets, partyName}: Props): ReactNode {
   const t = useWords();
   const format = useFormat();
   const {kind} = bill;
+  const name = shortName(partyName ?? t(`ledger.${PARTY_TYPE_OF[kind]}`));
   const {total, unpaid, change, onAccount} = figuresOf(bill);
   const wallet = wallets.find(each => each.id === bill.walletId);
 

@@ -7,7 +7,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {isBill} from '@domain/entries';
 import {hasReceipt} from '@domain/invoice';
 import {canChangeEntry} from '@domain/permissions';
-import type {Entry, NamedEntry} from '@domain/records';
+import type {NamedEntry} from '@domain/records';
 import {EntryRow} from '@/components/ledger/EntryRow';
 import {PrintTile} from '@/components/printing/PrintTile';
 import {InvoiceTiles} from '@/components/sharing/InvoiceTiles';
@@ -17,23 +17,14 @@ import {amend} from '@/data/save';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
+import {editorFor} from '@/navigation/editors';
 import {ask} from '@/store/dialog';
 import {showDone} from '@/store/toast';
-
-type Editor =
-  'BillEditor' | 'Transfer' | 'StockCount' | 'CashEntry' | 'Dealing';
-
-function editorOf({kind, partyId}: Entry): Editor {
-  if (isBill(kind)) return 'BillEditor';
-  if (kind === 'transfer') return 'Transfer';
-  if (kind === 'stock_count') return 'StockCount';
-  return partyId === null ? 'CashEntry' : 'Dealing';
-}
 
 export function EntryActions({entry}: {entry: NamedEntry}): ReactNode {
   const t = useWords();
   const {books, member} = useOpenShop();
-  const {navigate} = useNavigation();
+  const {dispatch} = useNavigation();
   const {fontScale} = useWindowDimensions();
 
   const voiding = useTask(async () => {
@@ -54,13 +45,15 @@ export function EntryActions({entry}: {entry: NamedEntry}): ReactNode {
     showDone(t('entry.voided'));
   });
 
-  const changes = entry.status === 'active' &&
+  const editor = editorFor({table: 'entries', record: entry});
+  const changes = editor &&
+    entry.status === 'active' &&
     canChangeEntry(member, entry) && (
       <>
         <ActionTile
           icon={Pencil}
           label={t('common.edit')}
-          onPress={() => navigate(editorOf(entry), {entryId: entry.id})}
+          onPress={() => dispatch(editor)}
         />
         <ActionTile icon={Ban} label={t('entry.void')} onPress={voiding.run} />
       </>

@@ -1,10 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type {ReactNode} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import {Icon} from '@/components/ui/Icon';
 import {PillButton} from '@/components/ui/PillButton';
+import {SideScroll} from '@/components/ui/SideScroll';
 import {Text} from '@/components/ui/Text';
 import type {StockedItem} from '@/data/items';
 import {useWords} from '@/hooks/useWords';
@@ -33,23 +34,17 @@ export function ItemShortcuts({items, onSearch, onItem}: Props): ReactNode {
         </Text>
       </Pressable>
       {items.length > 0 && (
-        <View className="-mx-5">
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-2 px-5">
-            {items.slice(0, USUAL_ITEMS).map(item => (
-              <PillButton
-                key={item.id}
-                icon={Plus}
-                label={item.name}
-                name={t('bills.addNamed', {name: item.name})}
-                onPress={() => onItem(item)}
-              />
-            ))}
-          </ScrollView>
-        </View>
+        <SideScroll>
+          {items.slice(0, USUAL_ITEMS).map(item => (
+            <PillButton
+              key={item.id}
+              icon={Plus}
+              label={item.name}
+              name={t('bills.addNamed', {name: item.name})}
+              onPress={() => onItem(item)}
+            />
+          ))}
+        </SideScroll>
       )}
     </View>
   );

@@ -42,7 +42,6 @@ export function LineRow({
     <View className="flex-row flex-wrap items-center justify-end gap-x-2 px-4 py-2.5">
       <Pressable
         role="button"
-        aria-label={t('bills.changeLine', {name})}
         onPress={open}
         className="min-h-11 shrink grow basis-16 justify-center active:opacity-60">
         <Text size="strong" numberOfLines={3}>
@@ -77,6 +76,7 @@ export function LineRow({
       </View>
       <Pressable
         role="button"
+        aria-label={`${t('bills.changeLine', {name})}: ${total}`}
         onPress={open}
         className="min-h-11 min-w-11 items-end justify-center active:opacity-60">
         <Text size="strong">{total}</Text>

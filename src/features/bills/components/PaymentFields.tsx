@@ -3,12 +3,12 @@ import type {ReactNode} from 'react';
 import {plainAmount} from '@domain/money';
 import type {Wallet} from '@domain/records';
 import {AmountField, ChoiceField} from '@/components/form/fields';
+import {WalletField} from '@/components/ledger/WalletField';
 import {TextButton} from '@/components/ui/TextButton';
 import {useCan, useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {figuresOf, type BillForm, type TypedBill} from '../billForm';
 import {changeBill} from '../useBillForm';
-import {WalletChips} from './WalletChips';
 
 interface Props {
   form: BillForm;
@@ -44,7 +44,13 @@ export function PaymentFields({form, bill, wallets}: Props): ReactNode {
           )
         }
       />
-      <WalletChips form={form} wallets={wallets} />
+      <WalletField
+        hideLabel
+        control={form.control}
+        name="walletId"
+        label={t('common.wallet')}
+        wallets={wallets}
+      />
       {hasParty &&
         total > 0 &&
         extra > 0 &&

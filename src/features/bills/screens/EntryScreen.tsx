@@ -5,6 +5,7 @@ import {isBill} from '@domain/entries';
 import {can, canCreateEntry} from '@domain/permissions';
 import {entryTitle} from '@i18n/describe';
 import {EntryPhotos} from '@/components/photos/EntryPhotos';
+import {ConflictNotice} from '@/components/sync/ConflictNotice';
 import {Button} from '@/components/ui/Button';
 import {LoadedScreen, Screen} from '@/components/ui/Screen';
 import {readEntryWithHistory, type DetailedEntry} from '@/data/entryHistory';
@@ -50,6 +51,9 @@ export function EntryScreen({
     <LoadedScreen reading={reading}>
       {({entry, versions}) => (
         <Screen title={entryTitle(entry, t)} footer={nextBillButton(entry)}>
+          {versions.some(version => version.superseded) && (
+            <ConflictNotice entryId={entry.id} />
+          )}
           <EntryActions entry={entry} />
           <EntryCard
             entry={entry}

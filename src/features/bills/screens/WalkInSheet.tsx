@@ -7,6 +7,7 @@ import {plainAmount} from '@domain/money';
 import type {Wallet} from '@domain/records';
 import {AmountField} from '@/components/form/fields';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
+import {WalletField} from '@/components/ledger/WalletField';
 import {Button} from '@/components/ui/Button';
 import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
 import {TextButton} from '@/components/ui/TextButton';
@@ -17,7 +18,6 @@ import {useWords} from '@/hooks/useWords';
 import type {NewBillParams, ScreenProps} from '@/navigation/routes';
 import {blankBill, figuresOf, isBegun} from '../billForm';
 import {BillOutcome} from '../components/BillOutcome';
-import {WalletChips} from '../components/WalletChips';
 import {useBillForm} from '../useBillForm';
 
 /** A cash sale that is only an amount. */
@@ -92,7 +92,13 @@ function WalkInForm({wallets, onFullBill, onClose}: FormProps): ReactNode {
             />
           </View>
         </View>
-        <WalletChips form={form} wallets={wallets} />
+        <WalletField
+          hideLabel
+          control={form.control}
+          name="walletId"
+          label={t('common.wallet')}
+          wallets={wallets}
+        />
         {total > 0 && (unpaid > 0 || change > 0) && (
           <BillOutcome bill={bill} wallets={wallets} />
         )}

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 
 import type {Paisa} from '@domain/money';
 import {Outcome} from '@/components/ledger/Outcome';
+import {shortName} from '@/components/ledger/shortName';
 import {ValueRow} from '@/components/ui/ValueRow';
 import type {WalletWithBalance} from '@/data/wallets';
 import {useCan, useFormat} from '@/hooks/useBooks';
@@ -28,7 +29,7 @@ export function WalletsAfter({wallets, changes}: Props): ReactNode {
           return (
             <ValueRow
               key={id}
-              label={t('cashbook.willHave', {name})}
+              label={t('cashbook.willHave', {name: shortName(name)})}
               value={money(after)}
               tone={after < 0 ? 'error' : 'ink'}
             />

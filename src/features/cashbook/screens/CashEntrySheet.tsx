@@ -8,6 +8,7 @@ import {DayField} from '@/components/form/DayField';
 import {AmountField, LineField} from '@/components/form/fields';
 import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
+import {WalletField} from '@/components/ledger/WalletField';
 import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
 import {TextButton} from '@/components/ui/TextButton';
@@ -20,7 +21,6 @@ import type {ScreenProps} from '@/navigation/routes';
 import {showDone} from '@/store/toast';
 import {cashFormSchema, typedCash, type CashFields} from '../cashForms';
 import {PartyAfter} from '../components/PartyAfter';
-import {WalletField} from '../components/WalletField';
 import {WalletsAfter} from '../components/WalletsAfter';
 import {
   WalletsLoadedSheet,

@@ -9,6 +9,7 @@ import {defaultWallet} from '@domain/wallets';
 import {Refusal} from '@i18n/refusal';
 import {AmountField} from '@/components/form/fields';
 import {CountOutcome} from '@/components/ledger/CountOutcome';
+import {WalletField} from '@/components/ledger/WalletField';
 import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
 import {newEntry} from '@/data/blanks';
@@ -18,7 +19,6 @@ import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import {showDone} from '@/store/toast';
 import {cashCountSchema, type CashCountFields} from '../cashForms';
-import {WalletField} from '../components/WalletField';
 import {
   WalletsLoadedSheet,
   type CashFormProps,

@@ -7,6 +7,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import {amountField} from '@domain/fields';
 import {AmountField} from '@/components/form/fields';
 import {DayAndNoteFields} from '@/components/ledger/DayAndNoteFields';
+import {WalletField} from '@/components/ledger/WalletField';
 import {Blank} from '@/components/ui/Blank';
 import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
@@ -22,7 +23,6 @@ import {
   typedTransfer,
   type TransferFields,
 } from '../cashForms';
-import {WalletField} from '../components/WalletField';
 import {WalletsAfter} from '../components/WalletsAfter';
 import {
   WalletsLoadedSheet,

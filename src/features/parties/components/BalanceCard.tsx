@@ -20,7 +20,7 @@ export function BalanceCard({
   const {money} = useFormat();
   return (
     <DarkCard>
-      <Text size="label" tone="faint" numberOfLines={3}>
+      <Text size="label" tone="faint">
         {balanceSentence(party, balance, t)}
       </Text>
       <Figure size="hero" tone={brightBalanceTone(balance)}>

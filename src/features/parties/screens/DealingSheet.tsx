@@ -17,6 +17,7 @@ import {
 } from '@/components/dealing/dealingForm';
 import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
+import {shortName} from '@/components/ledger/shortName';
 import {useEntryId} from '@/components/ledger/useEntryId';
 import {Button} from '@/components/ui/Button';
 import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
@@ -133,7 +134,7 @@ function DealingForm({
     <>
       <Sheet
         title={t(`dealings.${form.getValues('direction')}Title`, {
-          name: party.name,
+          name: shortName(party.name),
         })}
         unsaved={form.formState.isDirty || isMoved}
         onClose={onClose}>

@@ -7,7 +7,6 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {searchParties} from '@domain/partySearch';
-import type {MessageKey} from '@i18n/messages';
 import {SearchBox} from '@/components/form/SearchBox';
 import {PartyRow} from '@/components/ledger/PartyRow';
 import {Blank, NoMatch} from '@/components/ui/Blank';
@@ -18,28 +17,11 @@ import {FloatingButton} from '@/components/ui/FloatingButton';
 import {List} from '@/components/ui/List';
 import {PillButton} from '@/components/ui/PillButton';
 import {Screen} from '@/components/ui/Screen';
-import {listParties, type PartySummary} from '@/data/parties';
+import {listParties} from '@/data/parties';
 import {useRead} from '@/hooks/useRead';
 import {useWords} from '@/hooks/useWords';
 import type {PartyFilter, TabParams} from '@/navigation/routes';
-
-const FILTERS: Record<
-  PartyFilter,
-  {label: MessageKey; keeps(party: PartySummary): boolean}
-> = {
-  all: {label: 'common.all', keeps: () => true},
-  customers: {
-    label: 'parties.customers',
-    keeps: party => party.type === 'customer',
-  },
-  suppliers: {
-    label: 'parties.suppliers',
-    keeps: party => party.type === 'supplier',
-  },
-  pastDue: {label: 'ledger.pastDue', keeps: party => party.pastDue !== 0},
-  receivable: {label: 'ledger.receivable', keeps: party => party.balance > 0},
-  payable: {label: 'ledger.payable', keeps: party => party.balance < 0},
-};
+import {FILTERS, filtersOffered} from '../partyFilters';
 
 export function PartiesScreen({
   route,
@@ -48,6 +30,7 @@ export function PartiesScreen({
   const t = useWords();
   const {navigate} = useNavigation();
   const filter = route.params?.filter ?? 'all';
+  const offered = filtersOffered(filter);
   const [typed, setTyped] = useState('');
   const parties = useRead(['parties'], listParties);
   const shown = useMemo(
@@ -107,11 +90,13 @@ export function PartiesScreen({
           onChangeText={setTyped}
         />
         <Chips
+          // A new first chip starts the line from its beginning.
+          key={offered[0]}
           scroll
           label={t('parties.show')}
-          choices={Object.entries(FILTERS).map(([value, {label}]) => ({
-            value: value as PartyFilter,
-            label: t(label),
+          choices={offered.map(value => ({
+            value,
+            label: t(FILTERS[value].label),
           }))}
           value={filter}
           onChange={chosen => tab.setParams({filter: chosen})}

@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 
 import type {Wallet} from '@domain/records';
-import {FieldFrame, type FrameProps} from '@/components/form/FieldFrame';
-import type {Bound} from '@/components/form/fields';
-import {Chips} from '@/components/ui/Chips';
+import {FieldFrame, type FrameProps} from '../form/FieldFrame';
+import type {Bound} from '../form/fields';
+import {Chips} from '../ui/Chips';
 
 interface Props extends FrameProps {
   wallets: Wallet[];

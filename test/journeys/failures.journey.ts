@@ -1,0 +1,30 @@
+import {addDealing, addParty} from '@dev/driver/parties';
+import {test} from '@test/support/journey';
+
+test.beforeEach(async ({phone}) => {
+  await addParty(phone, {name: 'Bilal', opening: '3000'});
+  await addDealing(phone, 'got', '1000');
+  await phone.sees('Bilal owes you Rs 2,000');
+  await phone.restart();
+  await phone.sees('Receivable Rs 2,000');
+});
+
+test('after a screen throws, Try again brings it back with the books untouched', async ({
+  phone,
+}) => {
+  await phone.set({namesGarbled: true});
+  await phone.tap('Parties');
+  await phone.sees('Something went wrong', 'Your books are safe.');
+  await phone.set({namesGarbled: false});
+  await phone.tap('Try again', 'Bilal…');
+  await phone.sees('Bilal owes you Rs 2,000', 'Rs 1,000 Owes 2,000');
+});
+
+test('after a read fails, Retry shows the list', async ({phone}) => {
+  await phone.set({airplane: true, readsFail: true});
+  await phone.tap('Parties');
+  await phone.sees("This didn't open");
+  await phone.set({readsFail: false});
+  await phone.tap('Retry');
+  await phone.sees('Rs 2,000 owes you');
+});
