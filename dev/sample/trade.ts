@@ -155,12 +155,10 @@ export function sampleTrade(
   }
 
   function collect(date: Day, party: Unsaved<Party>): void {
-    const amount = roundDown(
-      SLOW_PAYERS.includes(party.name)
-        ? Math.floor(level[party.id] / 8)
-        : level[party.id],
-      100,
-    );
+    const owed = level[party.id];
+    const amount = SLOW_PAYERS.includes(party.name)
+      ? roundDown(Math.floor(owed / 8), 100)
+      : roundDown(owed, 1000);
     deal(date, party, {
       direction: 'got',
       amount,

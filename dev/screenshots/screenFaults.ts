@@ -29,7 +29,7 @@ export function overflowFaults(page: Page): Promise<string[]> {
       const own = node.parentElement;
       if (!own?.checkVisibility() || own.closest('[aria-hidden=true], svg'))
         continue;
-      if (getComputedStyle(own).textOverflow === 'ellipsis') continue;
+      const isCutShort = getComputedStyle(own).textOverflow === 'ellipsis';
 
       const boxes: DOMRect[] = [];
       for (
@@ -48,9 +48,11 @@ export function overflowFaults(page: Page): Promise<string[]> {
         const pieces = [...range.getClientRects()].filter(
           piece => piece.width > 0,
         );
-        const sticksOut = pieces.some(({left, right}) =>
-          boxes.some(box => left < box.left - 1 || right > box.right + 1),
-        );
+        const sticksOut =
+          !isCutShort &&
+          pieces.some(({left, right}) =>
+            boxes.some(box => left < box.left - 1 || right > box.right + 1),
+          );
         const isBroken =
           word.length <= LONGEST_WORD &&
           pieces.some(piece => piece.top > pieces[0].top + 8);

@@ -15,6 +15,8 @@ interface Props<Name> {
   /** The days that the choice comes to. */
   period: Period;
   onChange(choice: Name | Period): void;
+  /** Keeps the names to one line. */
+  scroll?: boolean;
 }
 
 /** Chooses a period by its name, or by its two dates. */
@@ -23,6 +25,7 @@ export function PeriodInput<Name extends string>({
   choice,
   period,
   onChange,
+  scroll,
 }: Props<Name>): ReactNode {
   const t = useWords();
   const backwards =
@@ -30,6 +33,7 @@ export function PeriodInput<Name extends string>({
   return (
     <View className="gap-1">
       <Chips<Name | 'dates'>
+        scroll={scroll}
         label={t('statements.period')}
         choices={[...named, {value: 'dates', label: t('statements.dates')}]}
         value={typeof choice === 'string' ? choice : 'dates'}

@@ -20,7 +20,7 @@ export function ActionTile({label, icon, onPress, busy}: Props): ReactNode {
       aria-label={label}
       aria-busy={busy}
       onPress={() => onPress()}
-      className="flex-1 items-center gap-1.5 rounded-2xl border border-border bg-white px-1 py-3 active:bg-pressed">
+      className="flex-1 items-center gap-1.5 rounded-2xl border border-border bg-white px-0.5 py-3 active:bg-pressed">
       <View className="h-6 justify-center">
         {busy ? (
           <ActivityIndicator aria-hidden color={colors.accent.DEFAULT} />

@@ -1,17 +1,14 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {sumOf} from '@domain/decimals';
 import {initials} from '@domain/text';
 import {AVATAR_COLORS} from '@/theme/colors';
 import {Text} from './Text';
 
-/** A name's initials, always on the same colour. */
+/** A name's initials, on the colour of its first letter, so that neighbours in a sorted list mostly differ. */
 export function Avatar({name}: {name: string}): ReactNode {
   const {ground, ink} =
-    AVATAR_COLORS[
-      sumOf([...name], letter => letter.charCodeAt(0)) % AVATAR_COLORS.length
-    ];
+    AVATAR_COLORS[(name.codePointAt(0) ?? 0) % AVATAR_COLORS.length];
   return (
     <View
       aria-hidden

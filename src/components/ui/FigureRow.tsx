@@ -36,7 +36,7 @@ export function FigureRow({
   const content = (
     <>
       {before}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
         <View className="shrink grow basis-28 gap-0.5">
           <Text
             size="strong"

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 
 import {useWords} from '@/hooks/useWords';
 import {IconButton} from './IconButton';
-import {Text} from './Text';
+import {Text, type TextSize} from './Text';
 
 export interface HeaderProps {
   title: string;
@@ -16,6 +16,14 @@ export interface HeaderProps {
   actions?: ReactNode;
   /** A screen with nothing behind it: a large title, and no Back. */
   root?: boolean;
+}
+
+const LONG_TITLE = 24;
+
+/** A long name is set a size smaller, so that two lines hold most of it. */
+function titleSize(title: string, root?: boolean): TextSize {
+  if (title.length > LONG_TITLE) return root ? 'heading' : 'strong';
+  return root ? 'title' : 'heading';
 }
 
 export function Header({
@@ -43,10 +51,7 @@ export function Header({
             {overline}
           </Text>
         ) : null}
-        <Text
-          role="heading"
-          size={root ? 'title' : 'heading'}
-          numberOfLines={1}>
+        <Text role="heading" size={titleSize(title, root)} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

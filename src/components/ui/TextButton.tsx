@@ -26,9 +26,9 @@ export function TextButton({
       role="button"
       aria-label={name}
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 active:opacity-60">
+      className="min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 active:opacity-60">
       {icon && <Icon glyph={icon} tone={tone} size={18} />}
-      <Text size="strong" tone={tone} className="shrink">
+      <Text size="strong" tone={tone} className="shrink text-center">
         {label}
       </Text>
     </Pressable>

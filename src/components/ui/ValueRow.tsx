@@ -11,14 +11,16 @@ interface Props {
   bold?: boolean;
 }
 
-/** A label at the start and its figure at the end. The label wraps; the figure never does. */
+/** A label at the start and its figure at the end. A figure too long to share the line drops below it. */
 export function ValueRow({label, value, tone, bold}: Props): ReactNode {
   return (
-    <View accessible className="flex-row items-center gap-3">
+    <View
+      accessible
+      className="flex-row flex-wrap items-center justify-end gap-x-3">
       <Text
         size={bold ? 'strong' : 'body'}
         tone={bold ? 'ink' : 'label'}
-        className="flex-1"
+        className="shrink grow basis-36"
         numberOfLines={3}>
         {label}
       </Text>

@@ -12,22 +12,25 @@ import {Icon, type Glyph} from '@/components/ui/Icon';
 import {MenuRow} from '@/components/ui/MenuRow';
 import {SectionTitle} from '@/components/ui/SectionTitle';
 import {TextButton} from '@/components/ui/TextButton';
-import {hideFirstSteps, readFirstSteps} from '@/data/firstSteps';
+import {hideFirstSteps, type FirstSteps as Progress} from '@/data/firstSteps';
 import {useBooks} from '@/hooks/useBooks';
-import {useRead} from '@/hooks/useRead';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 
+interface Props {
+  progress: Progress;
+  onHidden(): void;
+}
+
 /** Leads a new shop to its first customer, sale and statement. */
-export function FirstSteps(): ReactNode {
+export function FirstSteps({
+  progress: {customerId, hasSold, hasSharedStatement},
+  onHidden,
+}: Props): ReactNode {
   const t = useWords();
   const books = useBooks();
   const {navigate} = useNavigation();
-  const reading = useRead(['firstSteps'], readFirstSteps);
-  const hiding = useTask(() => hideFirstSteps(books).then(reading.refetch));
-  if (!reading.data) return null;
-
-  const {customerId, hasSold, hasSharedStatement} = reading.data;
+  const hiding = useTask(() => hideFirstSteps(books).then(onHidden));
   const addCustomer = (): void => navigate('PartyForm', {type: 'customer'});
   return (
     <>

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {balanceTone} from '@/components/ledger/balanceTone';
 import {FigureCard} from '@/components/ui/FigureCard';
 import {Notice} from '@/components/ui/Notice';
 import type {HomeFigures} from '@/data/home';
@@ -40,13 +41,13 @@ export function HomeTotals({figures}: {figures: HomeFigures}): ReactNode {
         <FigureCard
           label={t('ledger.receivable')}
           figure={money(figures.receivable)}
-          tone="good"
+          tone={balanceTone(figures.receivable)}
           onPress={toParties('receivable')}
         />
         <FigureCard
           label={t('ledger.payable')}
           figure={money(figures.payable)}
-          tone="bad"
+          tone={balanceTone(-figures.payable)}
           onPress={toParties('payable')}
         />
       </View>

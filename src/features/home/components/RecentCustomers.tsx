@@ -29,9 +29,9 @@ export function RecentCustomers({
             role="button"
             aria-label={format.parts(t('home.openAccount', {name}), number)}
             onPress={() => navigate('Party', {partyId: id})}
-            className="min-w-16 items-center gap-1 active:opacity-60">
+            className="min-w-20 items-center gap-1 active:opacity-60">
             <Avatar name={name} />
-            <Text size="tag" numberOfLines={1} className="max-w-24">
+            <Text size="tag" numberOfLines={1} className="max-w-[88px]">
               {name}
             </Text>
             {number ? (

@@ -2,31 +2,50 @@ import {useNavigation} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type {ReactNode} from 'react';
 
-import {EntryRow} from '@/components/ledger/EntryRow';
 import {JoinedNotice} from '@/components/staff/JoinedNotice';
-import {BackupBadge} from '@/components/sync/BackupBadge';
-import {RowGroup} from '@/components/ui/Card';
 import {IconButton} from '@/components/ui/IconButton';
 import {Loaded} from '@/components/ui/Loaded';
 import {Screen} from '@/components/ui/Screen';
-import {SectionTitle} from '@/components/ui/SectionTitle';
-import {Text} from '@/components/ui/Text';
-import {readHome} from '@/data/home';
+import {readFirstSteps, type FirstSteps as Progress} from '@/data/firstSteps';
+import {readHome, type HomeFigures} from '@/data/home';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useRead} from '@/hooks/useRead';
 import {useWords} from '@/hooks/useWords';
 import {FirstSteps} from '../components/FirstSteps';
 import {HomeActions} from '../components/HomeActions';
+import {HomeRecent} from '../components/HomeRecent';
 import {HomeTotals} from '../components/HomeTotals';
 import {HomeWallets} from '../components/HomeWallets';
-import {RecentCustomers} from '../components/RecentCustomers';
 
 export function HomeScreen(): ReactNode {
   const t = useWords();
   const can = useCan();
   const {navigate} = useNavigation();
   const {shop, today, format} = useOpenShop();
-  const home = useRead(['home'], readHome);
+  // One read, so that no button moves under the thumb when the steps arrive.
+  const home = useRead(['home'], books =>
+    Promise.all([readHome(books), readFirstSteps(books)]),
+  );
+
+  function renderHome([figures, progress]: [
+    HomeFigures,
+    Progress | null,
+  ]): ReactNode {
+    const isBlank = figures.recent.length === 0;
+    const firstSteps = progress && can('manageShop') && (
+      <FirstSteps progress={progress} onHidden={home.refetch} />
+    );
+    return (
+      <>
+        {isBlank && firstSteps}
+        {can('viewReports') && <HomeTotals figures={figures} />}
+        <HomeActions />
+        {can('seeWalletBalances') && <HomeWallets wallets={figures.wallets} />}
+        {!isBlank && firstSteps}
+        <HomeRecent figures={figures} />
+      </>
+    );
+  }
 
   return (
     <Screen
@@ -41,39 +60,7 @@ export function HomeScreen(): ReactNode {
         />
       }>
       <JoinedNotice />
-      <Loaded reading={home}>
-        {figures => (
-          <>
-            {can('viewReports') && <HomeTotals figures={figures} />}
-            <HomeActions />
-
-            {can('seeWalletBalances') && (
-              <HomeWallets wallets={figures.wallets} />
-            )}
-            {can('manageShop') && <FirstSteps />}
-            <SectionTitle title={t('home.recent')}>
-              <BackupBadge />
-            </SectionTitle>
-            {can('seePartyBalances') && (
-              <RecentCustomers customers={figures.recentCustomers} />
-            )}
-            <RowGroup>
-              {figures.recent.map(entry => (
-                <EntryRow
-                  key={entry.id}
-                  entry={entry}
-                  onPress={() => navigate('Entry', {entryId: entry.id})}
-                />
-              ))}
-            </RowGroup>
-            {figures.recent.length === 0 && (
-              <Text size="label" tone="muted">
-                {t('home.nothingYet')}
-              </Text>
-            )}
-          </>
-        )}
-      </Loaded>
+      <Loaded reading={home}>{renderHome}</Loaded>
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import {FigureRow} from '@/components/ui/FigureRow';
 import {LanguageSheet} from '@/components/ui/LanguageSheet';
 import {MenuRow} from '@/components/ui/MenuRow';
 import {Screen} from '@/components/ui/Screen';
+import {Text} from '@/components/ui/Text';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useSignOut} from '@/hooks/useSignOut';
 import {useLanguage, useWords} from '@/hooks/useWords';
@@ -39,8 +40,11 @@ export function MoreScreen(): ReactNode {
         <FigureRow
           before={<ShopLogo shop={shop} />}
           title={shop.name}
-          detail={format.parts(shop.address, format.phone(shop.phone))}
-        />
+          detail={shop.address}>
+          <Text size="caption" tone="muted">
+            {format.phone(shop.phone)}
+          </Text>
+        </FigureRow>
         {can('manageShop') && (
           <MenuRow
             icon={Store}

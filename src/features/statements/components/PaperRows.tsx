@@ -20,6 +20,7 @@ export function PaperEntry({
 }: PaperProps & {row: AccountRow}): ReactNode {
   const {t, format} = wording;
   const remark = rowRemark(row, wording);
+  const items = rowItems(row, wording);
   const balance = balanceFigure(row.balance, wording);
   // Only a bill fills both columns: its total, and what was paid with it.
   const total = Math.max(row.billed, row.paid);
@@ -43,17 +44,20 @@ export function PaperEntry({
           {remark}
         </Text>
       )}
-      {rowItems(row, wording).map((item, at) => (
-        <View key={at} className="me-8 flex-row gap-2">
-          <View className="w-0.5 bg-border" />
-          <Text size="caption" tone="label" className="flex-1">
-            {format.parts(item.name, item.sum)}
-          </Text>
-          <Text size="caption" tone="label">
-            {item.amount}
-          </Text>
+      {items.length > 0 && (
+        <View className="mt-1 gap-0.5 rounded-lg bg-ground px-2.5 py-1.5">
+          {items.map((item, at) => (
+            <View key={at} className="flex-row gap-2">
+              <Text size="caption" tone="label" className="flex-1">
+                {format.parts(item.name, item.sum)}
+              </Text>
+              <Text size="caption" tone="label">
+                {item.amount}
+              </Text>
+            </View>
+          ))}
         </View>
-      ))}
+      )}
     </PaperLine>
   );
 }

@@ -30,12 +30,14 @@ export function RoundRow({
 }): ReactNode {
   const t = useWords();
   const {money, phone} = useFormat();
+  const twinPhone =
+    party.sharesName && party.phone ? phone(party.phone) : undefined;
   return (
     <RowGroup>
       <FigureRow
         before={turn === 'shared' ? TICK : <Avatar name={party.name} />}
         title={party.name}
-        detail={party.phone ? phone(party.phone) : t('statements.noPhone')}
+        detail={party.phone ? twinPhone : t('statements.noPhone')}
         figure={money(party.balance)}
         figureTone="good"
         underFigure={t(

@@ -19,15 +19,19 @@ export function ShareButtons({
   const {toWhatsApp, toShareSheet, asMessage} = useStatementSharing();
   return (
     <View className="-mt-2 gap-1">
-      <View className="flex-row flex-wrap justify-around gap-x-4">
-        <TextButton
-          label={t('statements.pdf')}
-          onPress={() => toShareSheet.run(request)}
-        />
-        <TextButton
-          label={t('statements.asMessage')}
-          onPress={() => asMessage.run(request)}
-        />
+      <View className="flex-row justify-around gap-4">
+        <View className="shrink">
+          <TextButton
+            label={t('statements.pdf')}
+            onPress={() => toShareSheet.run(request)}
+          />
+        </View>
+        <View className="shrink">
+          <TextButton
+            label={t('statements.asMessage')}
+            onPress={() => asMessage.run(request)}
+          />
+        </View>
       </View>
       <Button
         icon={Send}

@@ -66,22 +66,6 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
       await amend(books, 'parties', party.id, {language: chosen});
   });
 
-  const picker = (
-    <>
-      <StaleBooksNotice />
-      <View className="px-5 pb-2">
-        <PeriodInput<PeriodName>
-          named={PERIOD_NAMES.map(value => ({
-            value,
-            label: t(`statements.${value}`),
-          }))}
-          choice={choice}
-          period={period}
-          onChange={setChoice}
-        />
-      </View>
-    </>
-  );
   return (
     <Screen
       fixed
@@ -102,10 +86,24 @@ function PartyStatement({source}: {source: StatementSource}): ReactNode {
           />
         )
       }>
-      {statement ? (
-        <PaperPreview header={picker} statement={statement} wording={wording} />
-      ) : (
-        picker
+      <View className="px-5 pb-2">
+        <PeriodInput<PeriodName>
+          scroll
+          named={PERIOD_NAMES.map(value => ({
+            value,
+            label: t(`statements.${value}`),
+          }))}
+          choice={choice}
+          period={period}
+          onChange={setChoice}
+        />
+      </View>
+      {statement && (
+        <PaperPreview
+          header={<StaleBooksNotice />}
+          statement={statement}
+          wording={wording}
+        />
       )}
       {choosingLanguage && (
         <LanguageSheet
