@@ -20,7 +20,7 @@ import {Screen} from '@/components/ui/Screen';
 import {listParties} from '@/data/parties';
 import {useRead} from '@/hooks/useRead';
 import {useWords} from '@/hooks/useWords';
-import type {PartyFilter, TabParams} from '@/navigation/routes';
+import type {TabParams} from '@/navigation/routes';
 import {FILTERS, filtersOffered} from '../partyFilters';
 
 export function PartiesScreen({
