@@ -36,7 +36,7 @@ export class Computer {
   /** Links it through the API, as a phone does after a scan. */
   async link(phone: Api, memberId?: string): Promise<void> {
     await linkDesktop(phone, await this.code(), memberId);
-    await this.page.getByRole('navigation').waitFor(PATIENCE);
+    await this.page.getByRole('navigation').first().waitFor(PATIENCE);
   }
 
   /** Clicks the first link, button or chip of each name in turn. */

@@ -9,6 +9,7 @@ import {usePrinting} from '@/components/printing/usePrinting';
 import {Button} from '@/components/ui/Button';
 import {Chips} from '@/components/ui/Chips';
 import {Screen} from '@/components/ui/Screen';
+import {SectionTitle} from '@/components/ui/SectionTitle';
 import {keepPrinter, type Printer} from '@/data/printer';
 import {useBooks} from '@/hooks/useBooks';
 import {useClose} from '@/hooks/useClose';
@@ -96,6 +97,7 @@ export function PrinterSettings({
   return (
     <Screen title={t('settings.printer')} footer={footer}>
       <FormProvider {...form}>
+        <SectionTitle title={t('printing.connection')} />
         <Chips
           label={t('printing.connection')}
           choices={TRANSPORTS.filter(name => printers[name]).map(name => ({

@@ -61,9 +61,13 @@ function OverTime({title, legend, peak, steps, ticks}: TimeChart): ReactNode {
         ))}
       </View>
       <View
-        className={`flex-row ${ticks.length === steps.length ? 'justify-around' : 'justify-between'}`}>
+        className={`flex-row gap-2 ${ticks.length === steps.length ? 'justify-around' : 'justify-between'}`}>
         {ticks.map(tick => (
-          <Text key={tick} size="tag" tone="muted">
+          <Text
+            key={tick}
+            size="tag"
+            tone="muted"
+            className="shrink text-center">
             {tick}
           </Text>
         ))}
