@@ -1,23 +1,20 @@
 import {chromium} from '@playwright/test';
 
-import {LIMITS} from '@domain/limits';
 import type {Membership} from '@domain/members';
 import {ONE_UNIT} from '@domain/quantity';
 import {fetchMe} from '@/api/account';
 import type {Api} from '@/api/client';
 import {uploadPhoto} from '@/api/sync';
 import {newAttachment} from '@/data/attachments';
-import {openBooks, type Books} from '@/data/books';
+import {openBooks} from '@/data/books';
 import {save} from '@/data/save';
 import {searchEntries, type FoundEntry} from '@/data/search';
-import {pullNext} from '@/data/sync/pull';
-import {pushBatch} from '@/data/sync/push';
 import {chromiumOptions} from '../chromium';
 import {nodeServices} from '../localBooks';
+import {pushAll, syncRound} from '../nodeSync';
 import {photographBill, type PaperBill} from './paperBill';
 
 const BILLS_PHOTOGRAPHED = 6;
-const CHANGES_IN_PULL = 1000;
 
 function paperOf({partyName, billNo, lines}: FoundEntry): PaperBill {
   return {
@@ -31,16 +28,11 @@ function paperOf({partyName, billNo, lines}: FoundEntry): PaperBill {
   };
 }
 
-async function restoreBooks(owner: Api): Promise<Books> {
-  const me = (await fetchMe(owner)) as Membership;
-  const books = await openBooks(nodeServices(':memory:'), me);
-  while ((await pullNext(books, owner, 'owner', CHANGES_IN_PULL)).page.more);
-  return books;
-}
-
 /** Gives each of the latest purchases a photo of its supplier's bill. */
 export async function addSamplePhotos(owner: Api): Promise<void> {
-  const books = await restoreBooks(owner);
+  const me = (await fetchMe(owner)) as Membership;
+  const books = await openBooks(nodeServices(':memory:'), me);
+  await syncRound(books, owner);
   const {rows} = await searchEntries(books, '', {kind: 'purchase'});
   const browser = await chromium.launch(chromiumOptions());
   try {
@@ -58,6 +50,6 @@ export async function addSamplePhotos(owner: Api): Promise<void> {
   } finally {
     await browser.close();
   }
-  await pushBatch(books, owner, LIMITS.opsInPush);
+  await pushAll(books, owner);
   await books.db.destroy();
 }

@@ -5,7 +5,7 @@ import type {Tour} from '../tour';
 
 const CLERK = '+923450000011';
 
-export const tour: Tour = async ({phone, t, newPhone, draw}) => {
+export const tour: Tour = async ({phone, t, newPhone, draw, drawAsItIs}) => {
   await phone.signIn(LOGINS.newNumber.phone);
   await phone.setUpShop('Noor General Store');
   await openStaff(phone);
@@ -64,7 +64,7 @@ export const tour: Tour = async ({phone, t, newPhone, draw}) => {
   await phone.restart();
   await phone.page.route('**/members', () => {});
   await openStaff(phone);
-  await draw('staff-loading');
+  await drawAsItIs('staff-loading');
   await phone.restart();
   await phone.page.route('**/members', route =>
     route.fulfill({status: 503, json: {code: 'unavailable'}}),

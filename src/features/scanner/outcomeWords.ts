@@ -1,6 +1,7 @@
 import type {Paisa} from '@domain/money';
 import type {Format} from '@i18n/format';
 import type {Translate} from '@i18n/translate';
+import {shortName} from '@/components/ledger/shortName';
 import type {ScanKind} from './scanForm';
 
 interface Effects {
@@ -25,7 +26,7 @@ export function outcomeWords(
     balance:
       partyName === null
         ? t('scanner.balanceSame')
-        : t(`scanner.effect_${kind}`, {amount, name: partyName}),
+        : t(`scanner.effect_${kind}`, {amount, name: shortName(partyName)}),
     wallet:
       walletName === null
         ? t('scanner.walletSame')

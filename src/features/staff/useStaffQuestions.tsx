@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {PERMISSIONS, type Member, type Perms} from '@domain/members';
 import type {MessageKey} from '@i18n/messages';
 import {fetchMembers} from '@/api/staff';
+import {shortName} from '@/components/ledger/shortName';
 import {useMemberName} from '@/components/staff/useMembers';
 import {Notice} from '@/components/ui/Notice';
 import {useApi} from '@/hooks/useApi';
@@ -50,7 +51,7 @@ export function useStaffQuestions(): StaffQuestions {
       const warning = await syncWarning(member, 'staff.takeAwayWarning');
       if (!warning) return true;
       return ask({
-        title: t('staff.takeAwayTitle', {name: nameOf(member)}),
+        title: t('staff.takeAwayTitle', {name: shortName(nameOf(member))}),
         message: t('staff.takeAwayBody', {
           perms: format.parts(...lost.map(each => t(`staff.${each}`))),
         }),
@@ -62,7 +63,7 @@ export function useStaffQuestions(): StaffQuestions {
     async confirmRemoval(member) {
       const warning = await syncWarning(member, 'staff.removeWarning');
       return ask({
-        title: t('staff.removeTitle', {name: nameOf(member)}),
+        title: t('staff.removeTitle', {name: shortName(nameOf(member))}),
         message: t(warning ? 'staff.removeBody' : 'staff.removeInvitedBody'),
         detail: warning,
         yes: t('common.remove'),

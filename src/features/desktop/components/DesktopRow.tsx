@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import type {LinkedDesktop} from '@domain/desktopSessions';
 import type {Member} from '@domain/members';
 import {revokeDesktop} from '@/api/desktop';
+import {shortName} from '@/components/ledger/shortName';
 import {DeviceRow} from '@/components/staff/DeviceRow';
 import {useMemberName} from '@/components/staff/useMembers';
 import {Notice} from '@/components/ui/Notice';
@@ -33,7 +34,9 @@ export function DesktopRow({session, clerk}: Props): ReactNode {
     session.system,
   );
   const facts = [
-    ...(clerk ? [t('linking.forMember', {name: nameOf(clerk)})] : []),
+    ...(clerk
+      ? [t('linking.forMember', {name: shortName(nameOf(clerk))})]
+      : []),
     t('linking.lastUsed', {when: format.moment(session.lastUsedAt)}),
   ];
 

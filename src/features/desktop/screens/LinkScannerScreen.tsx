@@ -6,6 +6,7 @@ import {isLinkCode} from '@domain/desktopSessions';
 import type {MessageKey} from '@i18n/messages';
 import {messageFor, Refusal} from '@i18n/refusal';
 import {linkDesktop} from '@/api/desktop';
+import {shortName} from '@/components/ledger/shortName';
 import {useMemberName, useMembers} from '@/components/staff/useMembers';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
@@ -75,7 +76,9 @@ export function LinkScannerScreen({
   return (
     <Screen
       title={t('linking.scan')}
-      subtitle={clerk && t('linking.forMember', {name: nameOf(clerk)})}>
+      subtitle={
+        clerk && t('linking.forMember', {name: shortName(nameOf(clerk))})
+      }>
       <CodeCamera
         busy={linking.busy}
         onCode={code => {

@@ -26,6 +26,7 @@ export function ReportsScreen(): ReactNode {
       title={t('tabs.reports')}
       subtitle={isValid ? format.period(period) : undefined}>
       <PeriodInput<ReportPeriodName>
+        scroll
         named={REPORT_PERIODS.map(value => ({
           value,
           label: t(PERIOD_WORDS[value]),
