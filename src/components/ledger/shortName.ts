@@ -1,4 +1,4 @@
-const LONGEST = 24;
+const LONGEST = 20;
 
 /** A name for the middle of a sentence. In full, a long one would push out the words that say who owes whom. */
 export function shortName(name: string): string {

@@ -42,7 +42,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`min-h-14 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${box} ${grow ? 'flex-1' : ''} ${disabled ? 'opacity-50' : ''}`}>
+      className={`min-h-14 flex-row items-center justify-center gap-2 rounded-xl py-2 ${box} ${grow ? 'flex-1 px-2' : 'px-4'} ${disabled ? 'opacity-50' : ''}`}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (

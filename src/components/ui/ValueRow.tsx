@@ -20,7 +20,7 @@ export function ValueRow({label, value, tone, bold}: Props): ReactNode {
       <Text
         size={bold ? 'strong' : 'body'}
         tone={bold ? 'ink' : 'label'}
-        className="shrink grow basis-36"
+        className="shrink grow basis-28"
         numberOfLines={3}>
         {label}
       </Text>

@@ -19,8 +19,11 @@ export function ReceiptLines({bill}: {bill: DetailedEntry}): ReactNode {
       {lines.length > 0 && (
         <ReceiptPart>
           {lines.map((line, at) => (
-            <View key={line.id} accessible className="flex-row gap-3">
-              <View className="flex-1">
+            <View
+              key={line.id}
+              accessible
+              className="flex-row flex-wrap justify-end gap-x-3">
+              <View className="shrink grow basis-44">
                 <Text>{line.description}</Text>
                 <Text size="caption" tone="muted">
                   {lineSum(bill, at, format)}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import {Avatar} from '@/components/ui/Avatar';
 import {SideScroll} from '@/components/ui/SideScroll';
@@ -24,22 +24,26 @@ export function RecentCustomers({
       {customers.map(({id, name, phone, sharesName}) => {
         const number = sharesName && phone ? format.phone(phone) : null;
         return (
-          <Pressable
-            key={id}
-            role="button"
-            aria-label={format.parts(t('home.openAccount', {name}), number)}
-            onPress={() => navigate('Party', {partyId: id})}
-            className="min-w-20 items-center gap-1 active:opacity-60">
-            <Avatar name={name} />
-            <Text size="tag" numberOfLines={1} className="max-w-[88px]">
-              {name}
-            </Text>
-            {number ? (
-              <Text size="tab" tone="muted">
-                {number}
+          <View key={id} className="items-center">
+            <Pressable
+              role="button"
+              aria-label={format.parts(t('home.openAccount', {name}), number)}
+              onPress={() => navigate('Party', {partyId: id})}
+              className="min-w-[72px] items-center gap-1 rounded-2xl pb-1 pt-[52px] active:bg-border">
+              <Text size="tag" numberOfLines={1} className="max-w-[88px]">
+                {name}
               </Text>
-            ) : null}
-          </Pressable>
+              {number ? (
+                <Text size="tab" tone="muted">
+                  {number}
+                </Text>
+              ) : null}
+            </Pressable>
+            {/* Laid over the button, so that its initials are no part of the button's words. */}
+            <View pointerEvents="none" className="absolute top-1">
+              <Avatar name={name} />
+            </View>
+          </View>
         );
       })}
     </SideScroll>

@@ -35,13 +35,16 @@ export function HomeScreen(): ReactNode {
     const firstSteps = progress && can('manageShop') && (
       <FirstSteps progress={progress} onHidden={home.refetch} />
     );
+    const totals = can('viewReports') && <HomeTotals figures={figures} />;
+    // A blank book leads with what to do, and a book in use with its figures.
+    const [lead, rest] =
+      isBlank && firstSteps ? [firstSteps, totals] : [totals, firstSteps];
     return (
       <>
-        {isBlank && firstSteps}
-        {can('viewReports') && <HomeTotals figures={figures} />}
+        {lead}
         <HomeActions />
         {can('seeWalletBalances') && <HomeWallets wallets={figures.wallets} />}
-        {!isBlank && firstSteps}
+        {rest}
         <HomeRecent figures={figures} />
       </>
     );

@@ -1,0 +1,31 @@
+import {cashOut} from '@dev/driver/cashbook';
+import {test} from '@test/support/journey';
+import {newNumber} from '@test/support/numbers';
+
+async function editAmount(phone, amount) {
+  await phone.tap('Edit');
+  await phone.type('Amount', amount);
+  await phone.tap('Save');
+  await phone.sees(`now Rs ${amount}`);
+}
+
+test('a cash out changed on two phones opens both versions from its own screen', async ({
+  newPhone,
+}) => {
+  const number = newNumber();
+  const first = await newPhone();
+  await first.signIn(number);
+  await first.setUpShop('Noor General Store', '5000');
+  await cashOut(first, {amount: '350', note: 'Tea'});
+  await first.tap('Tea…');
+  const second = await newPhone();
+  await second.signIn(number);
+  await second.tap('Tea…');
+  await second.set({airplane: true});
+  await editAmount(second, '400');
+  await editAmount(first, '500');
+  await second.set({airplane: false});
+
+  await second.tap('Changed on two phones');
+  await second.sees('In the book', 'Rs 500', 'Set aside', 'Rs 400');
+});
