@@ -57,6 +57,8 @@ export function PaperPreview({
   const parts = useMemo(() => partsOf(paper.statement), [paper.statement]);
   return (
     <FlashList
+      // The paper has no control of its own, and a keyboard must still scroll it.
+      tabIndex={0}
       data={parts}
       ListHeaderComponent={header}
       getItemType={part => part.type}
