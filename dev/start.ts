@@ -8,10 +8,13 @@ import {startDevServer} from './server/devServer';
 
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8090';
 const SERVER_PORT = Number(process.env.SERVER_PORT ?? 3000);
+/** 0.0.0.0 lets a phone on the same Wi-Fi reach the server. */
+const HOST = process.env.HOST || undefined;
 
 async function start(): Promise<void> {
   let seeded = false;
   const server = await startDevServer({
+    host: HOST,
     port: SERVER_PORT,
     onText: ({phone, text}) =>
       seeded && console.log(`Text to ${formatPhone(phone)}: ${text}`),

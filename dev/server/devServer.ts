@@ -28,12 +28,14 @@ export interface DevServer {
 }
 
 interface Options extends Partial<Parts> {
+  host?: string;
   port?: number;
   onText?(text: Text): void;
 }
 
 /** The real routes, on memory unless handed other parts. Texts go to an inbox that the preview shows. */
 export async function startDevServer({
+  host = '127.0.0.1',
   port = 0,
   onText,
   ...given
@@ -60,10 +62,16 @@ export async function startDevServer({
     methods: '*',
     maxAge: 600,
   });
+  // The stand-ins show sign-in codes and reach this computer's own ports, so they answer no other.
+  app.addHook('onRequest', async ({routeOptions, socket}, reply) => {
+    const isFromHere = socket.remoteAddress === socket.localAddress;
+    if (routeOptions.url?.startsWith('/dev/') && !isFromHere)
+      return reply.code(403).send();
+  });
   app.get('/dev/texts', async () => inbox.slice(0, 3));
   pdfRoute(app);
   await printerRoutes(app);
-  const url = await app.listen({host: '127.0.0.1', port});
+  const url = await app.listen({host, port});
 
   function codeFor(phone: string): string {
     const code = inbox
@@ -80,7 +88,7 @@ export async function startDevServer({
     async signIn(phone) {
       const api = createApi(url, null);
       await requestCode(api, phone);
-      return verifyCode(api, phone, codeFor(phone));
+      return verifyCode(api, phone, codeFor(phone), null);
     },
     async close() {
       app.server.closeAllConnections();

@@ -17,9 +17,10 @@ export async function verifyCode(
   api: Api,
   phone: string,
   code: string,
+  device: string | null,
 ): Promise<string> {
   const {token} = await answerOf(
-    api.post<{token: string}>('/auth/otp/verify', {phone, code}),
+    api.post<{token: string}>('/auth/otp/verify', {phone, code, device}),
     z.object({token: z.string()}),
   );
   return token;

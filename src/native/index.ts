@@ -6,6 +6,7 @@ import {camera} from './camera';
 import {readContacts} from './contacts';
 import {openDatabase} from './database';
 import {DatePicker} from './DatePicker';
+import {deviceName} from './deviceName';
 import {token} from './keychain';
 import {network} from './network';
 import {pdfMaker} from './pdfMaker';
@@ -20,6 +21,7 @@ import {speech} from './speech';
 
 export const services: Services = {
   serverUrl: checkedServerUrl(Config.SERVER_URL, {debug: __DEV__}),
+  deviceName,
   openDatabase,
   token,
   now: () => new Date(),

@@ -30,6 +30,8 @@ export interface Region {
 /** All that the app needs of a phone. The entry point hands it to `App`. */
 export interface Services {
   serverUrl: string;
+  /** "samsung SM-A055F", by which an owner tells the signed-in phones apart. */
+  deviceName: string;
   openDatabase: OpenDatabase;
   token: Secret;
   now(): Date;

@@ -3,6 +3,8 @@ import type {Contact} from '@/services/contacts';
 import {happen} from '../happenings';
 import {useSwitches} from '../switches';
 
+export const deviceName = 'Browser preview';
+
 export const token: Secret = {
   read: async () => localStorage.getItem('token'),
   write: async value => localStorage.setItem('token', value),

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 
-import type {MessageKey} from '@i18n/messages';
 import {formatPhone} from '@domain/phone';
+import type {MessageKey} from '@i18n/messages';
 import {messageFor, Refusal} from '@i18n/refusal';
 import {fetchMe, requestCode, verifyCode} from '@/api/account';
 import {createApi} from '@/api/client';
@@ -43,7 +43,7 @@ export function CodeScreen({route}: ScreenProps<'Code'>): ReactNode {
 
   const verifying = useTask(async (typed: string) => {
     if (typed.length < CODE_LENGTH) throw new Refusal('auth.codeShort');
-    token.current ??= await verifyCode(api, phone, typed);
+    token.current ??= await verifyCode(api, phone, typed, services.deviceName);
     const me = await fetchMe(createApi(services.serverUrl, token.current));
     await signIn(services.token, token.current, me);
   }, showError);
