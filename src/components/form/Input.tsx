@@ -1,10 +1,18 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {useContext, useState, type ReactNode, type Ref} from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 
 import {colors} from '@/theme/colors';
 import {Directed, useLayoutDirection} from '../ui/Directed';
-import {InSheetContext} from '../ui/Sheet';
+import {SheetStageContext} from '../ui/Sheet';
 import {FieldFrame, type FrameProps} from './FieldFrame';
 
 export interface InputProps
@@ -28,6 +36,8 @@ export function Input({
   after,
   large,
   alwaysLtr,
+  autoFocus,
+  ref,
   onFocus,
   onBlur,
   ...props
@@ -35,10 +45,24 @@ export function Input({
   const [focused, setFocused] = useState(false);
   const layout = useLayoutDirection();
   const direction = alwaysLtr ? 'ltr' : layout;
+  const sheetStage = useContext(SheetStageContext);
+  // The sheet's own input lifts it above the keyboard.
   const Box = (
-    useContext(InSheetContext) ? BottomSheetTextInput : TextInput
+    sheetStage ? BottomSheetTextInput : TextInput
   ) as typeof TextInput;
   const restingBorder = focused ? 'border-accent' : 'border-border';
+
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current as TextInput, []);
+
+  // A sheet hears of the keyboard only as it comes up. Taking the focus at once would keep up the
+  // keyboard of the field before, and the sheet would open behind it.
+  const [startsFocused] = useState(autoFocus);
+  useEffect(() => {
+    const isTyping = Boolean(TextInput.State.currentlyFocusedInput());
+    if (startsFocused && sheetStage === 'open' && !isTyping)
+      box.current?.focus();
+  }, [startsFocused, sheetStage]);
 
   return (
     <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
@@ -47,6 +71,8 @@ export function Input({
         className={`flex-row items-center gap-2.5 rounded-xl border bg-white px-4 ${error ? 'border-bad' : restingBorder}`}>
         {before}
         <Box
+          ref={box}
+          autoFocus={startsFocused && sheetStage !== 'opening'}
           aria-label={label}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent.DEFAULT}

@@ -1,6 +1,10 @@
-import {useState, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useEffect, useState, type ReactNode} from 'react';
+import {AccessibilityInfo, Keyboard, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import {useDirection, useWords} from '@/hooks/useWords';
 import {useDialog} from '@/store/dialog';
@@ -17,6 +21,15 @@ export function DialogHost(): ReactNode {
   const direction = useDirection();
   const question = useDialog(state => state.asked.at(0));
   const [answer, setAnswer] = useState<boolean | null>(null);
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!question) return;
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(question.title);
+  }, [question]);
+
   if (!question) return null;
 
   function finish(): void {
@@ -28,7 +41,10 @@ export function DialogHost(): ReactNode {
   return (
     <Modal
       isVisible={answer === null}
-      aria-label={question.title}
+      // While a native modal is going away, iOS refuses to show the next dialog, the camera or the share sheet.
+      coverScreen={false}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       onBackdropPress={() => setAnswer(false)}
       onBackButtonPress={() => setAnswer(false)}
       onModalHide={finish}
@@ -40,8 +56,12 @@ export function DialogHost(): ReactNode {
       backdropTransitionOutTiming={FADE_MS}
       backdropColor={colors.ink}
       backdropOpacity={0.5}
-      statusBarTranslucent>
+      style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
       <Directed
+        role="dialog"
+        aria-modal
+        aria-label={question.title}
+        onAccessibilityEscape={() => setAnswer(false)}
         direction={direction}
         className="max-h-full w-full max-w-[340px] self-center rounded-3xl bg-white">
         <ScrollView contentContainerClassName="gap-3 p-5">

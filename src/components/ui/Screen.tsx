@@ -3,6 +3,7 @@ import {useContext, type PropsWithChildren, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useFieldInView} from '@/hooks/useFieldInView';
 import {SyncBanner} from '../sync/SyncBanner';
 import {Header, type HeaderProps} from './Header';
 import {Pending, type LoadedProps} from './Loaded';
@@ -23,6 +24,7 @@ export function Screen({
   ...header
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const scroller = useFieldInView();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = aboveTabBar ? 0 : insets.bottom;
 
@@ -40,6 +42,7 @@ export function Screen({
           <View className="flex-1">{children}</View>
         ) : (
           <ScrollView
+            ref={scroller}
             className="flex-1"
             contentContainerClassName="grow gap-3 px-5 pb-5"
             keyboardShouldPersistTaps="handled"

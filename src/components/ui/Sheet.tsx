@@ -9,23 +9,29 @@ import {
   createContext,
   useCallback,
   useEffect,
+  useLayoutEffect,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import {BackHandler, Keyboard, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useFieldInView} from '@/hooks/useFieldInView';
 import {askToDiscard} from '@/hooks/useLeaveGuard';
+import {useSheetStack} from '@/hooks/useSheetStack';
 import {useWords} from '@/hooks/useWords';
 import {IconButton} from './IconButton';
+import {Layer} from './Layer';
 import {Pending, type LoadedProps} from './Loaded';
 import {Text} from './Text';
 
-/** Tells an `Input` to use the sheet's own text input, which lifts the sheet above the keyboard. */
-export const InSheetContext = createContext(false);
+/** How far the sheet around an `Input` has got. Null outside one. */
+export const SheetStageContext = createContext<'opening' | 'open' | null>(null);
 
 const QUICK = {duration: 180};
+const DRAG_SLOP: [number, number] = [-8, 8];
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -46,27 +52,34 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const rendered = useRef(true);
+  const scroller = useFieldInView();
+  const {isInFront} = useSheetStack();
+  const [stage, setStage] = useState<'opening' | 'open'>('opening');
 
   const close = useCallback(async (): Promise<void> => {
     if (!unsaved || (await askToDiscard(t))) modal.current?.dismiss();
   }, [unsaved, t]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const sheet = modal.current;
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
     rendered.current = true;
     return () => {
       rendered.current = false;
+      // Left to close by itself, the sheet stops short if the keyboard moves, and its backdrop stays for good.
+      sheet?.dismiss();
     };
   }, []);
 
   useEffect(() => {
+    if (!isInFront) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       close();
       return true;
     });
     return () => back.remove();
-  }, [close]);
+  }, [close, isInFront]);
 
   const Backdrop = useCallback(
     ({style}: BottomSheetBackdropProps) => (
@@ -86,10 +99,14 @@ export function Sheet({
       ref={modal}
       // The library also reports a sheet that closed because its owner stopped rendering it.
       onDismiss={() => rendered.current && onClose()}
+      onChange={index => index === 0 && setStage('open')}
       stackBehavior="push"
       animationConfigs={QUICK}
       topInset={insets.top + 12}
       enablePanDownToClose={!unsaved}
+      // Otherwise, on Android, the sheet takes the drags of a row that scrolls sideways.
+      activeOffsetY={DRAG_SLOP}
+      failOffsetX={DRAG_SLOP}
       keyboardBlurBehavior="restore"
       accessible={false}
       accessibilityRole={null}
@@ -98,9 +115,12 @@ export function Sheet({
       backgroundComponent={Background}
       handleComponent={Handle}>
       <BottomSheetScrollView
+        ref={scroller}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}>
-        <View
+        <Layer
+          covered={!isInFront}
+          onAccessibilityEscape={close}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -116,8 +136,8 @@ export function Sheet({
             </Text>
             <IconButton label={t('common.close')} icon={X} onPress={close} />
           </View>
-          <InSheetContext value>{children}</InSheetContext>
-        </View>
+          <SheetStageContext value={stage}>{children}</SheetStageContext>
+        </Layer>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
