@@ -1,4 +1,4 @@
-// First, because it gives Hermes TextDecoder, URL and structuredClone.
+// Expo also gives Hermes TextDecoder, URL and structuredClone.
 import {registerRootComponent} from 'expo';
 
 import {App} from './App';

@@ -11,6 +11,11 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// Expo's default runs every module at start. This way the camera, the printers and the voice lexicon wait until they are used.
+config.transformer.getTransformOptions = async () => ({
+  transform: {experimentalImportSupport: true, inlineRequires: true},
+});
+
 module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,

@@ -15,37 +15,48 @@ export interface Period {
 
 const DAY_MS = 86_400_000;
 
-// Making a formatter takes milliseconds on a phone, so each zone's is kept.
-const calendars = new Map<string, Intl.DateTimeFormat>();
+const FACES = {
+  calendar: {year: 'numeric', month: '2-digit', day: '2-digit'},
+  clock: {hour: 'numeric', minute: '2-digit'},
+} as const;
+type Face = keyof typeof FACES;
 
-function calendarOf(timeZone: string): Intl.DateTimeFormat {
+function formatterOf(face: Face, timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
+    ...FACES[face],
+    // An iPhone's list of zones has India's under its older name, which every other platform knows too.
+    timeZone: timeZone === 'Asia/Kolkata' ? 'Asia/Calcutta' : timeZone,
   });
 }
 
 export function isTimeZone(name: string): boolean {
   try {
-    calendarOf(name);
+    formatterOf('calendar', name);
     return true;
   } catch {
     return false;
   }
 }
 
+// Making a formatter takes milliseconds on a phone, so each is kept.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function shownOn(face: Face, moment: Date | Instant, timeZone: string): string {
+  const key = `${face} ${timeZone}`;
+  const formatter = formatters.get(key) ?? formatterOf(face, timeZone);
+  formatters.set(key, formatter);
+  return formatter.format(new Date(moment));
+}
+
 /** The day that the calendar on the shop's wall shows at a moment. */
 export function dayAt(moment: Date | Instant, timeZone: string): Day {
-  const calendar = calendars.get(timeZone) ?? calendarOf(timeZone);
-  calendars.set(timeZone, calendar);
-  const parts = Object.fromEntries(
-    calendar
-      .formatToParts(new Date(moment))
-      .map(part => [part.type, part.value]),
-  );
-  return `${parts.year}-${parts.month}-${parts.day}`;
+  const [month, date, year] = shownOn('calendar', moment, timeZone).split('/');
+  return `${year}-${month}-${date}`;
+}
+
+/** "4:05 pm", on the shop's clock. */
+export function timeAt(moment: Instant, timeZone: string): string {
+  return shownOn('clock', moment, timeZone).toLowerCase();
 }
 
 export function daysBetween(earlier: Day, later: Day): number {

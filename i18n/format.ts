@@ -1,6 +1,7 @@
 import {
   addDays,
   dayAt,
+  timeAt,
   type Day,
   type Instant,
   type Period,
@@ -97,14 +98,9 @@ export function formatFor({
       return `${start} – ${format.fullDay(to)}`;
     },
     moment(instant) {
-      const time = new Date(instant).toLocaleTimeString('en-US', {
-        timeZone,
-        hour: 'numeric',
-        minute: '2-digit',
-      });
       return format.parts(
         format.nearDay(dayAt(instant, timeZone)),
-        time.toLowerCase(),
+        timeAt(instant, timeZone),
       );
     },
     parts: (...parts) =>
