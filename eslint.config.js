@@ -5,6 +5,8 @@ const reactHooks = require('eslint-plugin-react-hooks');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
+const noLeakedText = require('./dev/lint/noLeakedText');
+
 const TESTS = ['**/*.test.ts', 'test/**'];
 
 /** Libraries that can't run without a phone. */
@@ -82,17 +84,39 @@ const BORDERS = [
   },
 ];
 
+/** Beyond the language's own, the globals that a phone is known to have. */
+const ON_A_PHONE = [
+  'AbortController',
+  'AbortSignal',
+  'Blob',
+  'FormData',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+  'atob',
+  'btoa',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setInterval',
+  'setTimeout',
+  'structuredClone',
+];
+
 /** What Node or Chromium has, so that tests would pass, but Hermes and React Native lack. */
 const NOT_ON_A_PHONE = {
   globals: [
-    'Buffer',
-    'crypto',
-    'document',
-    'localStorage',
-    'location',
-    'navigator',
-    'process',
-    'window',
+    'Atomics',
+    'FinalizationRegistry',
+    'Iterator',
+    'SharedArrayBuffer',
+    ...Object.keys({...globals.browser, ...globals.node}).filter(
+      name => !ON_A_PHONE.includes(name),
+    ),
   ],
   methods: [
     'toSorted',
@@ -114,6 +138,20 @@ const NOT_ON_A_PHONE = {
     'Object.groupBy',
     'Promise.withResolvers',
   ],
+};
+
+/** On Android each call makes a new formatter in Java, and its answer differs from phone to phone. */
+const BY_LOCALE = [
+  'localeCompare',
+  'toLocaleDateString',
+  'toLocaleString',
+  'toLocaleTimeString',
+].map(property => ({property, message: 'Use i18n/format.ts or compareText.'}));
+
+const UNSTYLED_RULE = {
+  selector:
+    'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(BottomSheet.*|FlashList|GestureHandlerRootView|Modal|Svg)$/]) > JSXAttribute[name.name=/[cC]lassName$/]',
+  message: 'NativeWind does not wrap this component. Give it a style.',
 };
 
 /** Styles that only a browser honours, or that don't turn round in Urdu. */
@@ -223,12 +261,21 @@ module.exports = typescript.config(
       'no-restricted-globals': ['error', ...NOT_ON_A_PHONE.globals],
       'no-restricted-properties': [
         'error',
+        ...BY_LOCALE,
         ...NOT_ON_A_PHONE.methods.map(property => ({property})),
         ...NOT_ON_A_PHONE.statics
           .map(name => name.split('.'))
           .map(([object, property]) => ({object, property})),
       ],
-      'no-restricted-syntax': ['error', ...STYLE_RULES],
+      'no-restricted-syntax': ['error', ...STYLE_RULES, UNSTYLED_RULE],
     },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.tsx'],
+    languageOptions: {
+      parserOptions: {projectService: true, tsconfigRootDir: __dirname},
+    },
+    plugins: {phone: {rules: {'no-leaked-text': noLeakedText}}},
+    rules: {'phone/no-leaked-text': 'error'},
   },
 );
