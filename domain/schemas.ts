@@ -29,7 +29,9 @@ export const daySchema = z.iso
   .refine(day => day >= EARLIEST_DAY, `the day is before ${EARLIEST_DAY}`);
 export const instantSchema = z.iso
   .datetime()
-  .transform(text => new Date(text).toISOString());
+  .transform(text =>
+    /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString(),
+  );
 export const e164Schema = z
   .string()
   .regex(/^\+[1-9]\d{6,14}$/, 'a phone number must be in E.164 form');

@@ -58,25 +58,24 @@ export function withBengaliAccent(sounds: Sounds): Sounds {
 }
 
 function overlap(a: string, b: string): boolean {
-  return [...a].some(each => each !== '?' && b.includes(each));
+  for (const each of a) if (each !== '?' && b.includes(each)) return true;
+  return false;
 }
 
 /** Every sound must find its like, vowels too: Jamal is not Jamil, and Shahid is not Shahida. */
 export function soundAlike(a: Sounds, b: Sounds): boolean {
-  const tried = new Set<number>();
-  function alikeFrom(i: number, j: number): boolean {
-    if (i === a.length && j === b.length) return true;
-    const place = i * (b.length + 1) + j;
-    if (tried.has(place)) return false;
-    tried.add(place);
-    const [first = '', second = ''] = [a[i], b[j]];
-    return (
-      (overlap(first, second) && alikeFrom(i + 1, j + 1)) ||
-      (first.endsWith('?') && alikeFrom(i + 1, j)) ||
-      (second.endsWith('?') && alikeFrom(i, j + 1))
-    );
+  // A place is how far each word has been matched, as one number. A set's loop also visits what is added to it.
+  const width = b.length + 1;
+  const reached = new Set([0]);
+  for (const place of reached) {
+    const first = a[Math.floor(place / width)] ?? '';
+    const second = b[place % width] ?? '';
+    if (first === '' && second === '') return true;
+    if (overlap(first, second)) reached.add(place + width + 1);
+    if (first.endsWith('?')) reached.add(place + width);
+    if (second.endsWith('?')) reached.add(place + 1);
   }
-  return alikeFrom(0, 0);
+  return false;
 }
 
 const FIRM_CONSONANTS: Letters = {
