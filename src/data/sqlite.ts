@@ -93,6 +93,9 @@ export async function connect<T>(
     await sql`pragma journal_mode = wal`.execute(db);
     // A sale that was acknowledged must outlive a flat battery.
     await sql`pragma synchronous = full`.execute(db);
+    // A page of a restore touches every item and party. With less room, SQLite writes those to disk several times over.
+    await sql`pragma cache_size = -32000`.execute(db);
+    await sql`pragma temp_store = memory`.execute(db);
     await migrate(db, migrations);
     return db;
   } catch (error) {

@@ -1,4 +1,5 @@
 import {openShop, rs, units} from '@test/support/shop';
+import {amend} from '../save';
 
 let shop;
 beforeEach(async () => {
@@ -57,4 +58,12 @@ test("a delivery entered the next day is already in its own day's count", async 
   shop.setDay('2027-01-01');
   await shop.buy([[item, 20, 50]], {date: '2026-12-31'});
   expect(await shop.stockOf(item)).toMatchObject(stock(30, 50));
+});
+
+test('a corrected opening quantity is carried through later sales', async () => {
+  const shop = await openShop();
+  const rice = await shop.addItem('Rice', 10, 100);
+  await shop.sell([[rice, 3, 120]]);
+  await amend(shop.books, 'items', rice.id, {openingQty: units(20)});
+  expect((await shop.stockOf(rice)).qty).toBe(units(17));
 });

@@ -7,7 +7,7 @@ import {sql} from 'kysely';
 import type {Day} from '@domain/days';
 import {groupBy} from '@domain/groupBy';
 import {EARLIEST_DAY} from '@domain/limits';
-import type {Entry} from '@domain/records';
+import type {Entry, Item} from '@domain/records';
 import {replayStock, stockMoves, type StockMove} from '@domain/stock';
 import {inBatches} from '../sql';
 import type {BookTables, Db} from '../tables';
@@ -65,17 +65,28 @@ async function replay(
   await inBatches(totals, batch => tx.replaceInto('stockTotals').values(batch));
 }
 
-/** Replays items from their opening figures. */
+/** Replays, from their opening figures, the items that are new or whose opening figures have changed. */
 export function replayItems(
   tx: Db,
-  itemIds: string[],
+  before: Map<string, Item>,
+  after: Item[],
   timeZone: string,
 ): Promise<void> {
+  const changed = after.filter(({id, openingQty, openingCost}) => {
+    const held = before.get(id);
+    return held?.openingQty !== openingQty || held.openingCost !== openingCost;
+  });
   return replay(
     tx,
-    Object.fromEntries(itemIds.map(id => [id, EARLIEST_DAY])),
+    Object.fromEntries(changed.map(({id}) => [id, EARLIEST_DAY])),
     timeZone,
   );
+}
+
+function without(moves: StockMove[], others: StockMove[]): StockMove[] {
+  if (moves.length === 0 || others.length === 0) return moves;
+  const known = new Set(others.map(move => JSON.stringify(move)));
+  return moves.filter(move => !known.has(JSON.stringify(move)));
 }
 
 export async function updateStock(
@@ -84,8 +95,11 @@ export async function updateStock(
   after: Entry[],
   timeZone: string,
 ): Promise<void> {
-  const undone = before.flatMap(stockMoves);
-  const done = after.flatMap(stockMoves);
+  const oldMoves = before.flatMap(stockMoves);
+  const newMoves = after.flatMap(stockMoves);
+  // A phone pulls back all that it has pushed, and must not replay years of stock for that.
+  const undone = without(oldMoves, newMoves);
+  const done = without(newMoves, oldMoves);
   if (undone.length > 0) {
     await sql`
       delete from stockMoves where (itemId, date, id) in (

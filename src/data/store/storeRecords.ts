@@ -35,8 +35,13 @@ export async function storeRecords(
   const entries = latest.flatMap(change =>
     change.table === 'entries' ? [change.record] : [],
   );
-  const itemIds = latest.flatMap(change =>
-    change.table === 'items' ? [change.record.id] : [],
+  const items = latest.flatMap(change =>
+    change.table === 'items' ? [change.record] : [],
+  );
+  const replacedItems = await readRecords(
+    tx,
+    'items',
+    items.map(item => item.id),
   );
   const replaced = await readRecords(
     tx,
@@ -48,7 +53,7 @@ export async function storeRecords(
     const rows = ofTable.map(change => rowOf(table, change.record));
     await inBatches(rows, batch => tx.replaceInto(table).values(batch));
   }
-  await replayItems(tx, itemIds, timeZone);
+  await replayItems(tx, replacedItems, items, timeZone);
   await updateTotals(tx, [...replaced.values()], entries, timeZone);
 }
 
