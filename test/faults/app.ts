@@ -83,7 +83,11 @@ async function contentsOf(books) {
 
 answerWith(async job => {
   const books = await openBooks(
-    {openDatabase: () => faultyFile(job), now: () => new Date(), randomBytes},
+    {
+      openDatabase: () => faultyFile(job),
+      now: () => new Date(Date.now() + (job.clockAhead ?? 0)),
+      randomBytes,
+    },
     job.me,
   );
   let message = null;

@@ -162,7 +162,7 @@ describe('a book whose push lost PostgreSQL just as it committed', () => {
       photosWaiting: 1,
     });
     isStorageFull = false;
-    expect(await runApp('sync', path)).toMatchObject({
+    expect(await runApp('sync', path, {clockAhead: 60_000})).toMatchObject({
       message: null,
       photosWaiting: 0,
     });

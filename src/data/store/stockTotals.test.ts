@@ -61,7 +61,6 @@ test("a delivery entered the next day is already in its own day's count", async 
 });
 
 test('a corrected opening quantity is carried through later sales', async () => {
-  const shop = await openShop();
   const rice = await shop.addItem('Rice', 10, 100);
   await shop.sell([[rice, 3, 120]]);
   await amend(shop.books, 'items', rice.id, {openingQty: units(20)});
