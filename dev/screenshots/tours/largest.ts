@@ -23,6 +23,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await phone.sees(t('ledger.youGave'));
   await draw('party-largest');
   await phone.tap(t('ledger.youGot'));
+  await phone.sees(t('common.save'));
   await draw('you-got-largest');
   await phone.tap(t('common.close'), t('statements.open'));
   await draw('statement-largest');

@@ -14,6 +14,7 @@ export const tour: Tour = async ({phone, t, draw}) => {
   await phone.tap(t('common.moreActions'));
   await draw('party-menu');
   await phone.tap(t('common.close'), t('ledger.youGave'));
+  await phone.sees(t('common.save'));
   await draw('you-gave');
   await phone.tap(t('common.close'), t('ledger.youGot'));
   await phone.type(t('common.amount'), '1000');
