@@ -40,6 +40,6 @@ export const tour: Tour = async ({phone, t, language, draw}) => {
   const month = formatFor({...SHOP, language, today}).month(today);
   await phone.tap(t('search.shareMonth', {month}));
   await draw('documents-share-rest');
-  await phone.tap(t('common.cancel'), 'Madina…');
+  await phone.tap(t('common.cancel'), `${t('photos.notHere')}…`);
   await draw('photo-waiting');
 };

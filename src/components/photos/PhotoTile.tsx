@@ -29,7 +29,7 @@ export function PhotoTile({photo, name, children}: Props): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={name}
+      aria-label={uri ? name : `${t('photos.notHere')}: ${name}`}
       onPress={() => navigate('Photo', {attachmentId: photo.id})}
       className="w-1/3 px-1 active:opacity-70">
       <View className="grow overflow-hidden rounded-xl border border-border bg-white">

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import type {EntryPhoto} from '@domain/attachments';
 import {entryFigure, entrySubject} from '@i18n/describe';
 import {PhotoGrid, PhotoTile} from '@/components/photos/PhotoTile';
+import {Figure} from '@/components/ui/Figure';
 import {Text} from '@/components/ui/Text';
 import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
@@ -23,13 +24,11 @@ export function DocumentTiles({photos}: {photos: EntryPhoto[]}): ReactNode {
             key={photo.id}
             photo={photo}
             name={format.parts(subject, figure, day)}>
-            <View className="px-1.5 py-1.5">
-              <Text size="tag" numberOfLines={2}>
+            <View className="grow px-1.5 py-1.5">
+              <Text size="tab" tone="label" numberOfLines={2} className="grow">
                 {subject}
               </Text>
-              <Text size="tab" tone="label">
-                {figure}
-              </Text>
+              <Figure size="label">{figure}</Figure>
               <Text size="tab" tone="muted">
                 {day}
               </Text>
