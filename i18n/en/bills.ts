@@ -42,7 +42,7 @@ export const bills = {
   putOnAccount: 'Put on their account',
   change_sale: 'Change to give',
   change_purchase: 'Change to take',
-  changeIs: 'Change {{amount}}',
+  changeIs: 'Give back {{amount}}',
   goesOnAccount: "Paid into {{name}}'s account",
   credit_sale: "Goes on {{name}}'s credit",
   credit_purchase: 'On credit from {{name}}',

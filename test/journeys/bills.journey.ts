@@ -19,7 +19,7 @@ test('each walk-in sale takes two taps from Home', async ({phone}) => {
   await walkInSale(phone, '120');
   await walkInSale(phone, '380', {paid: '500'});
   await phone.sees(
-    'Sale of Rs 380 saved · Change Rs 120',
+    'Sale of Rs 380 saved · Give back Rs 120',
     'Cash in today Rs 500',
   );
   expect(phone.taps).toBe(4);

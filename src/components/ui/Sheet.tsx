@@ -39,6 +39,8 @@ interface Props extends PropsWithChildren {
   onClose(): void;
   /** It holds typing, so closing asks first. */
   unsaved?: boolean;
+  /** A form's main action. It stays above the keyboard while the rest scrolls. */
+  footer?: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is rendered. Android's back button closes it first. */
@@ -46,6 +48,7 @@ export function Sheet({
   title,
   onClose,
   unsaved = false,
+  footer,
   children,
 }: Props): ReactNode {
   const t = useWords();
@@ -54,6 +57,7 @@ export function Sheet({
   const rendered = useRef(true);
   const scroller = useFieldInView();
   const {isInFront} = useSheetStack();
+  const [footerHeight, setFooterHeight] = useState(0);
   const [stage, setStage] = useState<'opening' | 'open'>('opening');
 
   const close = useCallback(async (): Promise<void> => {
@@ -114,31 +118,43 @@ export function Sheet({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}>
-      <BottomSheetScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}>
-        <Layer
-          covered={!isInFront}
-          onAccessibilityEscape={close}
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-3 px-5"
-          style={{paddingBottom: insets.bottom + 16}}>
-          <View className="flex-row items-center gap-3">
-            <Text
-              role="heading"
-              size="heading"
-              numberOfLines={2}
-              className="flex-1">
-              {title}
-            </Text>
-            <IconButton label={t('common.close')} icon={X} onPress={close} />
+      <Layer
+        covered={!isInFront}
+        onAccessibilityEscape={close}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        className="flex-1">
+        <BottomSheetScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}>
+          {/* The sheet takes its height from this, so it leaves room for the footer. */}
+          <View
+            className="gap-3 px-5"
+            style={{paddingBottom: footer ? footerHeight : insets.bottom + 16}}>
+            <View className="flex-row items-center gap-3">
+              <Text
+                role="heading"
+                size="heading"
+                numberOfLines={2}
+                className="flex-1">
+                {title}
+              </Text>
+              <IconButton label={t('common.close')} icon={X} onPress={close} />
+            </View>
+            <SheetStageContext value={stage}>{children}</SheetStageContext>
           </View>
-          <SheetStageContext value={stage}>{children}</SheetStageContext>
-        </Layer>
-      </BottomSheetScrollView>
+        </BottomSheetScrollView>
+        {footer ? (
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            className="absolute bottom-0 w-full bg-white px-5 pt-3"
+            style={{paddingBottom: insets.bottom + 16}}>
+            {footer}
+          </View>
+        ) : null}
+      </Layer>
     </BottomSheetModal>
   );
 }

@@ -61,7 +61,19 @@ export function LineSheet({
     <Sheet
       title={isFreeText ? t('bills.freeLine') : line.description}
       unsaved={formState.isDirty}
-      onClose={onClose}>
+      onClose={onClose}
+      footer={
+        <View className="flex-row gap-3">
+          {!isNew && (
+            <Button
+              look="secondary"
+              label={t('common.remove')}
+              onPress={() => onRemove(line)}
+            />
+          )}
+          <Button grow label={t('common.done')} onPress={finish} />
+        </View>
+      }>
       {isFreeText && (
         <LineField
           control={control}
@@ -98,16 +110,6 @@ export function LineSheet({
         hint={t(`bills.lineTotalHint_${kind}`)}
         onChangeText={() => follow('lineTotal')}
       />
-      <View className="flex-row gap-3">
-        {!isNew && (
-          <Button
-            look="secondary"
-            label={t('common.remove')}
-            onPress={() => onRemove(line)}
-          />
-        )}
-        <Button grow label={t('common.done')} onPress={finish} />
-      </View>
     </Sheet>
   );
 }

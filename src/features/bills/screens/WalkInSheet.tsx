@@ -70,7 +70,14 @@ function WalkInForm({wallets, onFullBill, onClose}: FormProps): ReactNode {
       <Sheet
         title={t('ledger.walkInSale')}
         unsaved={isBegun(bill)}
-        onClose={onClose}>
+        onClose={onClose}
+        footer={
+          <Button
+            label={t('common.save')}
+            busy={saving.busy}
+            onPress={saving.run}
+          />
+        }>
         {/* Side by side, so that Save stays above a small phone's keyboard. */}
         <View className="flex-row gap-3">
           <View className="flex-1">
@@ -102,11 +109,6 @@ function WalkInForm({wallets, onFullBill, onClose}: FormProps): ReactNode {
         {total > 0 && (unpaid > 0 || change > 0) && (
           <BillOutcome bill={bill} wallets={wallets} />
         )}
-        <Button
-          label={t('common.save')}
-          busy={saving.busy}
-          onPress={saving.run}
-        />
         <View className="flex-row flex-wrap justify-around gap-x-4">
           <TextButton
             icon={ListPlus}

@@ -105,7 +105,14 @@ function CashEntryForm({
       <Sheet
         title={t(isIn ? 'ledger.cashIn' : 'ledger.cashOut')}
         unsaved={formState.isDirty || isMoved}
-        onClose={onClose}>
+        onClose={onClose}
+        footer={
+          <Button
+            label={t('common.save')}
+            busy={saving.busy}
+            onPress={handleSubmit(saving.run)}
+          />
+        }>
         <AmountField
           large
           hideLabel
@@ -143,11 +150,6 @@ function CashEntryForm({
             effect={-change}
           />
         )}
-        <Button
-          label={t('common.save')}
-          busy={saving.busy}
-          onPress={handleSubmit(saving.run)}
-        />
         {editing && partyId === null && (
           <TextButton
             label={t('cashbook.giveParty')}

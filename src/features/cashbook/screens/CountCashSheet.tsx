@@ -67,7 +67,14 @@ function CountCashForm({entryId, wallets, onClose}: CashFormProps): ReactNode {
     <Sheet
       title={t('cashbook.countCash')}
       unsaved={typed !== ''}
-      onClose={onClose}>
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={saving.busy}
+          onPress={handleSubmit(saving.run)}
+        />
+      }>
       {wallets.length > 1 && (
         <WalletField
           hideLabel
@@ -89,11 +96,6 @@ function CountCashForm({entryId, wallets, onClose}: CashFormProps): ReactNode {
         inBook={balance}
         counted={amountOrZeroField.safeParse(typed).data}
         write={format.money}
-      />
-      <Button
-        label={t('common.save')}
-        busy={saving.busy}
-        onPress={handleSubmit(saving.run)}
       />
     </Sheet>
   );

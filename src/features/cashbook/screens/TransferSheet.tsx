@@ -102,7 +102,14 @@ function TransferForm({
     <Sheet
       title={t('ledger.transfer')}
       unsaved={formState.isDirty}
-      onClose={onClose}>
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={saving.busy}
+          onPress={handleSubmit(saving.run)}
+        />
+      }>
       <AmountField
         large
         hideLabel
@@ -127,11 +134,6 @@ function TransferForm({
       />
       <DayAndNoteFields control={control} />
       <WalletsAfter wallets={wallets} changes={{[from]: -moved, [to]: moved}} />
-      <Button
-        label={t('common.save')}
-        busy={saving.busy}
-        onPress={handleSubmit(saving.run)}
-      />
     </Sheet>
   );
 }

@@ -124,7 +124,14 @@ function CountForm({
       <Sheet
         title={t('items.countTitle', {name: item.name})}
         unsaved={formState.isDirty || isMoved}
-        onClose={onClose}>
+        onClose={onClose}
+        footer={
+          <Button
+            label={t('common.save')}
+            busy={saving.busy}
+            onPress={handleSubmit(saving.run)}
+          />
+        }>
         {!editing && <Notice wash="late" text={t('items.countAdvice')} />}
         <QuantityField
           large
@@ -152,11 +159,6 @@ function CountForm({
             write={qty => format.quantity(qty, item.unit)}
           />
         )}
-        <Button
-          label={t('common.save')}
-          busy={saving.busy}
-          onPress={handleSubmit(saving.run)}
-        />
         {editing && (
           <TextButton
             label={t('items.changeItem')}

@@ -137,7 +137,14 @@ function DealingForm({
           name: shortName(party.name),
         })}
         unsaved={form.formState.isDirty || isMoved}
-        onClose={onClose}>
+        onClose={onClose}
+        footer={
+          <Button
+            label={t('common.save')}
+            busy={saving.busy}
+            onPress={form.handleSubmit(saving.run)}
+          />
+        }>
         <DealingFields
           form={form}
           party={party}
@@ -145,11 +152,6 @@ function DealingForm({
           wallets={wallets}
           editing={editing}
           autoFocus={!editing}
-        />
-        <Button
-          label={t('common.save')}
-          busy={saving.busy}
-          onPress={form.handleSubmit(saving.run)}
         />
         {editing && (
           <TextButton
