@@ -5,7 +5,7 @@ import type {Store} from './tables';
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
 /** A for the first phone, then B, and after Z, AA. */
-export function nthLetter(count: number): string {
+function nthLetter(count: number): string {
   if (count === 0) return '';
   return (
     nthLetter(Math.floor((count - 1) / LETTERS.length)) +

@@ -20,7 +20,7 @@ export const LIMITS = {
   bytesInPush: 4_000_000,
   changesInPull: 2000,
   photoBytes: 1_000_000,
-  pagesInPdf: 500,
+  pagesInPdf: 2000,
 } as const;
 
 export const EARLIEST_DAY = '1990-01-01';

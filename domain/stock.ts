@@ -59,7 +59,7 @@ export function stockMoves(entry: Unsaved<Entry>): StockMove[] {
   });
 }
 
-export function stockAfter({qty, avgCost}: Stock, move: StockMove): Stock {
+function stockAfter({qty, avgCost}: Stock, move: StockMove): Stock {
   switch (move.kind) {
     case 'sale':
       return {qty: qty - move.qty, avgCost};

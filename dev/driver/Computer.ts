@@ -7,7 +7,7 @@ import {LANGUAGE_NAMES, type Language} from '@domain/languages';
 import {TRANSLATORS, type Translate} from '@i18n/translate';
 import type {Api} from '@/api/client';
 import {linkDesktop} from '@/api/desktop';
-import {asRead} from './Phone';
+import {asRead, namePattern} from './Phone';
 
 const PATIENCE = {timeout: 20_000, intervals: [50, 100]};
 
@@ -87,12 +87,4 @@ export class Computer {
     ]);
     return readFile(await download.path(), 'utf8');
   }
-}
-
-/** A whole name, with or without the direction marks around it. */
-function namePattern(name: string): RegExp {
-  const marks = '[\\u2066-\\u2069]*';
-  return new RegExp(
-    `^${marks}${name.replace(/[$()*+./?[\\\]^{|}]/g, '\\$&')}${marks}$`,
-  );
 }

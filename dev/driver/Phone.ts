@@ -8,7 +8,7 @@ import type {Happening} from '../preview/happenings';
 import type {Switches} from '../preview/switches';
 import type {DevServer} from '../server/devServer';
 
-const PATIENCE_MS = 20_000;
+const PATIENCE_MS = 40_000;
 const CONTROLS = ['button', 'radio', 'tab', 'switch', 'checkbox'] as const;
 
 /** Text as a person reads it: no direction marks, and one space for any gap. */
@@ -17,7 +17,7 @@ export function asRead(text: string): string {
 }
 
 /** Matches a whole name, whatever gaps and direction marks are in it. A final "…" stands for the rest of the name. */
-function namePattern(name: string): RegExp {
+export function namePattern(name: string): RegExp {
   const GAP = '[\\s\\u2066-\\u2069]*';
   const letters = [...asRead(name).replaceAll(' ', '')].map(letter =>
     letter.replace(/[$()*+./?[\\\]^{|}]/, '\\$&'),

@@ -3,7 +3,7 @@ import type {Api} from '@/api/client';
 import {inviteMember} from '@/api/staff';
 import {LOGINS} from '../logins';
 
-export const CLERK_NAME = 'Hamza';
+const CLERK_NAME = 'Hamza';
 
 export async function addSampleStaff(owner: Api): Promise<void> {
   await inviteMember(owner, {

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import axe from 'axe-core';
 
 /** What axe-core finds serious or critical. */
-export async function accessFaults(page: Page): Promise<string[]> {
+async function accessFaults(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window)))
     await page.evaluate(axe.source);
   const violations = await page.evaluate<axe.Result[]>(
@@ -14,7 +14,7 @@ export async function accessFaults(page: Page): Promise<string[]> {
 }
 
 /** Words that stick out of the box that holds them, or are broken across lines. */
-export function overflowFaults(page: Page): Promise<string[]> {
+function overflowFaults(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     /** Only a made-up name has a longer word, and it has to break somewhere. */
     const LONGEST_WORD = 20;

@@ -6,7 +6,7 @@ type Maker = Pick<Books, 'newId' | 'now' | 'today'>;
 type Given<R, Required extends keyof Unsaved<R>> = Partial<Unsaved<R>> &
   Pick<Unsaved<R>, Required>;
 
-export const USUAL_CREDIT_DAYS = 30;
+const USUAL_CREDIT_DAYS = 30;
 
 export function newParty(
   books: Maker,

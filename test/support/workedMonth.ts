@@ -1,7 +1,7 @@
 import {openShop, rs} from './shop';
 
 /** Writes December 2026 in a shop whose Cash wallet opens at 20,000. It has every kind of entry, an edit, a void and a forgotten bill. */
-export async function writeWorkedMonth(shop) {
+async function writeWorkedMonth(shop) {
   const on = day => shop.setDay(`2026-12-${String(day).padStart(2, '0')}`);
 
   on(1);

@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
@@ -30,7 +31,10 @@ export function OptionRow({label, detail, chosen, onPress}: Props): ReactNode {
           </Text>
         ) : null}
       </View>
-      {chosen && <Icon glyph={Check} tone="accent" />}
+      <Icon
+        glyph={chosen ? CircleCheck : Circle}
+        tone={chosen ? 'accent' : 'muted'}
+      />
     </Pressable>
   );
 }

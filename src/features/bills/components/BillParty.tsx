@@ -3,9 +3,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {PARTY_TYPE_OF, type BillKind} from '@domain/bills';
-import {Avatar} from '@/components/ui/Avatar';
+import {ChosenParty} from '@/components/ledger/ChosenParty';
 import {RowGroup} from '@/components/ui/Card';
-import {FigureRow} from '@/components/ui/FigureRow';
 import {Pending} from '@/components/ui/Loaded';
 import {MenuRow} from '@/components/ui/MenuRow';
 import {Text} from '@/components/ui/Text';
@@ -43,22 +42,14 @@ export function BillParty({kind, reading, onPress}: Props): ReactNode {
 
   const {party, balance} = reading.data;
   return (
-    <RowGroup>
-      <FigureRow
-        before={<Avatar name={party.name} />}
-        title={party.name}
-        detail={party.phone ? format.phone(party.phone) : undefined}
-        figure={t('common.change')}
-        figureTone="accent"
-        onPress={onPress}>
-        {can('seePartyBalances') && balance !== 0 && (
-          <Text size="caption" tone="label">
-            {t(balance > 0 ? 'bills.owesYou' : 'bills.youOwe', {
-              amount: format.money(Math.abs(balance)),
-            })}
-          </Text>
-        )}
-      </FigureRow>
-    </RowGroup>
+    <ChosenParty party={party} onChange={onPress}>
+      {can('seePartyBalances') && balance !== 0 && (
+        <Text size="caption" tone="label">
+          {t(balance > 0 ? 'bills.owesYou' : 'bills.youOwe', {
+            amount: format.money(Math.abs(balance)),
+          })}
+        </Text>
+      )}
+    </ChosenParty>
   );
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import type {ReactNode} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {balanceTone} from '@/components/ledger/balanceTone';
@@ -12,8 +12,11 @@ import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import type {PartyFilter} from '@/navigation/routes';
 
-/** The five figures. Each opens the list behind it. */
-export function HomeTotals({figures}: {figures: HomeFigures}): ReactNode {
+/** The five figures. Each opens the list behind it. Children go after the first two. */
+export function HomeTotals({
+  figures,
+  children,
+}: PropsWithChildren<{figures: HomeFigures}>): ReactNode {
   const t = useWords();
   const {
     format: {money},
@@ -51,6 +54,7 @@ export function HomeTotals({figures}: {figures: HomeFigures}): ReactNode {
           onPress={toParties('payable')}
         />
       </View>
+      {children}
       <View className="flex-row gap-3">
         <FigureCard
           label={t('home.cashInToday')}

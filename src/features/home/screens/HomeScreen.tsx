@@ -35,16 +35,27 @@ export function HomeScreen(): ReactNode {
     const firstSteps = progress && can('manageShop') && (
       <FirstSteps progress={progress} onHidden={home.refetch} />
     );
-    const totals = can('viewReports') && <HomeTotals figures={figures} />;
-    // A blank book leads with what to do, and a book in use with its figures.
-    const [lead, rest] =
-      isBlank && firstSteps ? [firstSteps, totals] : [totals, firstSteps];
+    const wallets = can('seeWalletBalances') && (
+      <HomeWallets wallets={figures.wallets} />
+    );
+    // A blank book puts what to do ahead of the day's figures.
+    if (isBlank && firstSteps)
+      return (
+        <>
+          <HomeTotals figures={figures}>
+            {wallets}
+            {firstSteps}
+            <HomeActions />
+          </HomeTotals>
+          <HomeRecent figures={figures} />
+        </>
+      );
     return (
       <>
-        {lead}
+        {can('viewReports') && <HomeTotals figures={figures} />}
         <HomeActions />
-        {can('seeWalletBalances') && <HomeWallets wallets={figures.wallets} />}
-        {rest}
+        {wallets}
+        {firstSteps}
         <HomeRecent figures={figures} />
       </>
     );

@@ -5,8 +5,8 @@ import {useController} from 'react-hook-form';
 
 import type {Party} from '@domain/records';
 import {FieldFrame} from '@/components/form/FieldFrame';
+import {ChosenParty} from '@/components/ledger/ChosenParty';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
-import {ChosenParty} from '@/components/parties/ChosenParty';
 import {RowGroup} from '@/components/ui/Card';
 import {MenuRow} from '@/components/ui/MenuRow';
 import {useWords} from '@/hooks/useWords';

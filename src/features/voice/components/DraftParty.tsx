@@ -2,9 +2,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactNode} from 'react';
 
 import {FieldFrame} from '@/components/form/FieldFrame';
+import {ChosenParty} from '@/components/ledger/ChosenParty';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
 import {PartyRow} from '@/components/ledger/PartyRow';
-import {ChosenParty} from '@/components/parties/ChosenParty';
 import {RowGroup} from '@/components/ui/Card';
 import {MenuRow} from '@/components/ui/MenuRow';
 import type {PartySummary} from '@/data/parties';
