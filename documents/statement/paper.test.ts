@@ -157,12 +157,12 @@ test('a bill of 80 lines goes on over the page, under the heads and its balance'
   );
 });
 
-test('a statement of over 500 pages is refused', async () => {
+test('a statement of over 2,000 pages is refused', async () => {
   const [shop, ali] = await shopWith('Ali');
   await shop.gave(ali, 10);
   const statement = await statementFor(shop, ali);
   expect(() =>
-    paperOf({...statement, rows: Array(13_000).fill(statement.rows[0])}),
+    paperOf({...statement, rows: Array(60_000).fill(statement.rows[0])}),
   ).toThrow('statements.pdfTooLong');
 });
 

@@ -31,7 +31,7 @@ export const statements: Messages['statements'] = {
   pdfFailedTitle: 'PDF পাঠানো যায়নি',
   pdfFailed: 'এটি তৈরি করা বা পাঠানো যায়নি। আপনার খাতা নিরাপদ আছে।',
   pdfTooSlow: 'তৈরি হতে অনেক সময় লাগছে। আবার চেষ্টা করুন, বা কম সময় বাছুন।',
-  pdfTooLong: 'এটি 500 পাতার বেশি। কম সময় বাছুন।',
+  pdfTooLong: 'এটি 2,000 পাতার বেশি। কম সময় বাছুন।',
   messageFailed: 'মেসেজ পাঠানো যায়নি। আবার চেষ্টা করুন।',
   invoicePdf: 'A4 PDF',
   share: 'পাঠান',

@@ -29,7 +29,7 @@ export const statements = {
   pdfFailedTitle: "The PDF wasn't shared",
   pdfFailed: "It couldn't be made or handed over. Your books are safe.",
   pdfTooSlow: 'Making it took too long. Try again, or choose a shorter period.',
-  pdfTooLong: 'That is over 500 pages. Choose a shorter period.',
+  pdfTooLong: 'That is over 2,000 pages. Choose a shorter period.',
   messageFailed: "The message couldn't be shared. Please try again.",
   invoicePdf: 'A4 PDF',
   share: 'Share',

@@ -30,7 +30,7 @@ export const statements: Messages['statements'] = {
   pdfFailedTitle: 'PDF नहीं गई',
   pdfFailed: 'यह बन नहीं सकी या आगे नहीं जा सकी। आपका खाता सुरक्षित है।',
   pdfTooSlow: 'बनने में बहुत देर लगी। फिर कोशिश करें, या कम दिन चुनें।',
-  pdfTooLong: 'यह 500 पन्नों से ज़्यादा है। कम दिन चुनें।',
+  pdfTooLong: 'यह 2,000 पन्नों से ज़्यादा है। कम दिन चुनें।',
   messageFailed: 'मैसेज नहीं जा सका। फिर कोशिश करें।',
   invoicePdf: 'A4 PDF',
   share: 'भेजें',

@@ -31,7 +31,7 @@ export const statements: Messages['statements'] = {
   pdfFailedTitle: 'PDF نہیں گئی',
   pdfFailed: 'یہ بن نہیں سکی یا آگے نہیں جا سکی۔ آپ کا کھاتہ محفوظ ہے۔',
   pdfTooSlow: 'بننے میں بہت دیر لگی۔ دوبارہ کوشش کریں، یا کم مدت چنیں۔',
-  pdfTooLong: 'یہ 500 صفحوں سے زیادہ ہے۔ کم مدت چنیں۔',
+  pdfTooLong: 'یہ 2,000 صفحوں سے زیادہ ہے۔ کم مدت چنیں۔',
   messageFailed: 'میسج نہیں جا سکا۔ دوبارہ کوشش کریں۔',
   invoicePdf: 'A4 PDF',
   share: 'بھیجیں',
