@@ -22,8 +22,9 @@ export const accounts: string[] = [
     "billLetter" text, "createdAt" text not null
   )`,
   `create index "sessionsByUser" on sessions ("userId")`,
+  // A writer holds its shop's row, so a foreign key would only look that up again for every change.
   `create table changes (
-    "shopId" uuid not null references shops, revision integer not null, "opId" uuid not null,
+    "shopId" uuid not null, revision integer not null, "opId" uuid not null,
     "tableName" text not null, "recordId" uuid not null, superseded smallint not null,
     body bytea not null,
     primary key ("shopId", revision)

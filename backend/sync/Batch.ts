@@ -1,14 +1,8 @@
 import type {Change, Table} from '@domain/records';
 import {referencesOf} from '@domain/sync';
+import {append} from './append';
 import {Histories} from './Histories';
-import {
-  append,
-  lockShop,
-  findIds,
-  readVersions,
-  type Log,
-  type Logged,
-} from './log';
+import {lockShop, findIds, readVersions, type Log, type Logged} from './log';
 import type {ReadOps} from './readOps';
 
 /** The part of a shop's books that one push touches. It is read in a few queries, changed in memory, and written in a few more. */

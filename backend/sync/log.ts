@@ -2,9 +2,8 @@
 import {sql, type SelectQueryBuilder} from 'kysely';
 
 import type {Change, Table} from '@domain/records';
-import {photoOf} from '@domain/sync';
 import type {Parts} from '../parts';
-import {openRecord, sealRecord} from '../records';
+import {openRecord} from '../records';
 import type {ServerTables} from '../tables';
 
 export type Log = Pick<Parts, 'db' | 'vault'> & {shopId: string};
@@ -133,45 +132,4 @@ export async function lockShop({db, shopId}: Log): Promise<number> {
     .returning('revision')
     .executeTakeFirstOrThrow();
   return revision;
-}
-
-/** Adds versions after `lockShop`, and marks the earlier revisions that they replace. */
-export async function append(
-  {db, vault, shopId}: Log,
-  added: Logged[],
-  replaced: number[],
-): Promise<void> {
-  const last = added.at(-1);
-  if (!last) return;
-  await db
-    .insertInto('changes')
-    .values(
-      added.map(version => ({
-        shopId,
-        revision: version.revision,
-        opId: version.record.versionId,
-        tableName: version.table,
-        recordId: version.record.id,
-        superseded: version.superseded ? 1 : 0,
-        replaced: version.superseded || version.current ? 0 : 1,
-        overrules: version.overrules,
-        entryId:
-          version.table === 'attachments' ? version.record.entryId : null,
-        storagePath: photoOf(version),
-        body: sealRecord(vault, shopId, version.record),
-      })),
-    )
-    .execute();
-  if (replaced.length > 0)
-    await db
-      .updateTable('changes')
-      .set({replaced: 1})
-      .where('shopId', '=', shopId)
-      .where('revision', 'in', replaced)
-      .execute();
-  await db
-    .updateTable('shops')
-    .set({revision: last.revision})
-    .where('id', '=', shopId)
-    .execute();
 }

@@ -38,9 +38,10 @@ async function readPostingsNotYetDue(
   db: Db,
   today: Day,
 ): Promise<Map<string, {amount: Paisa}[]>> {
+  // Left to itself, SQLite reads all of the index by party, which has every column needed.
   const {rows} = await sql<{partyId: string; amount: Paisa}>`
     select entries.partyId, partyEffect as amount
-    from entries cross join parties on parties.id = entries.partyId
+    from entries indexed by entriesInBookOrder cross join parties on parties.id = entries.partyId
     where date >= date(${today}, -(select max(creditDays) from parties) || ' days')
       and date >= date(${today}, -creditDays || ' days')
   `.execute(db);
