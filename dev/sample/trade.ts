@@ -58,7 +58,7 @@ export function sampleTrade(
       salePrice: rs(price),
       openingCost: rs(cost),
       openingQty: FULL_SHELF,
-      lowStockAt: 15 * ONE_UNIT,
+      lowStockAt: 24 * ONE_UNIT,
     }),
   );
   const suppliers = SUPPLIERS.map((name, at) =>

@@ -34,7 +34,7 @@ export const bills: Messages['bills'] = {
   shortOfAmount: 'چیزوں کی رقم پہلے لکھے {{amount}} سے کم ہے۔',
   addRest: 'مزید {{amount}} ڈالیں',
   otherGoods: 'دوسرا مال',
-  addDiscount: 'رعایت لکھیں',
+  addDiscount: 'رعایت شامل کریں',
   total: 'ٹوٹل',
   paid: 'ادا کی گئی رقم',
   paidInFull: 'پورا ادا',

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import type {Ageing} from '@domain/ageing';
+import {withoutInvisibles} from '@domain/text';
 import {BUCKET_NAMES} from '@i18n/describe';
 import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
@@ -16,7 +17,7 @@ const BARS = [
 ];
 
 /** From this many characters on, four amounts don't fit on one line. */
-const LONG_AMOUNT = 12;
+const LONG_AMOUNT = 10;
 
 /** How old a balance is, for the dark card. */
 export function AgeingStrip({buckets}: Pick<Ageing, 'buckets'>): ReactNode {
@@ -24,7 +25,9 @@ export function AgeingStrip({buckets}: Pick<Ageing, 'buckets'>): ReactNode {
   const format = useFormat();
   const sizes = buckets.map(Math.abs);
   const amounts = sizes.map(size => (size === 0 ? '–' : format.amount(size)));
-  const width = amounts.some(amount => amount.length >= LONG_AMOUNT)
+  const width = amounts.some(
+    amount => withoutInvisibles(amount).length >= LONG_AMOUNT,
+  )
     ? 'w-1/2'
     : 'w-1/4';
 
