@@ -56,7 +56,7 @@
         padding: 8px 12px;
         border-radius: 10px;
         background: #fff;
-        white-space: pre-wrap;
+        white-space: pre-line;
       }
       #panel b {
         display: block;

@@ -88,7 +88,13 @@ export async function startDevServer({
     async signIn(phone) {
       const api = createApi(url, null);
       await requestCode(api, phone);
-      return verifyCode(api, phone, codeFor(phone), null);
+      const code = codeFor(phone);
+      // The preview should show only the codes that its user asked for.
+      inbox.splice(
+        inbox.findIndex(text => text.phone === phone),
+        1,
+      );
+      return verifyCode(api, phone, code, null);
     },
     async close() {
       app.server.closeAllConnections();

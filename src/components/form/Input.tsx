@@ -77,7 +77,7 @@ export function Input({
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent.DEFAULT}
           maxFontSizeMultiplier={1.5}
-          style={[styles.text, large && styles.large, styles[direction]]}
+          style={[styles.text, large && styles.large, ALIGNED[direction]]}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);
@@ -105,8 +105,11 @@ const styles = StyleSheet.create({
     fontSize: 16,
     color: colors.ink,
   },
-  // iOS mirrors an input's alignment in a right-to-left layout and Android does not, so its own layout is fixed.
-  ltr: {direction: 'ltr', writingDirection: 'ltr', textAlign: 'left'},
-  rtl: {direction: 'ltr', writingDirection: 'rtl', textAlign: 'right'},
   large: {minHeight: 62, fontSize: 26, fontWeight: '700'},
 });
+
+// iOS mirrors an input's alignment in a right-to-left layout and Android does not, so its own layout is fixed.
+const ALIGNED = {
+  ltr: {direction: 'ltr', writingDirection: 'ltr', textAlign: 'left'},
+  rtl: {direction: 'ltr', writingDirection: 'rtl', textAlign: 'right'},
+} as const;
