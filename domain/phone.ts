@@ -21,6 +21,11 @@ export function formatPhone(e164: string): string {
   return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 }
 
+/** The same for a sentence, where it must not break across lines. */
+export function unbrokenPhone(e164: string): string {
+  return formatPhone(e164).replaceAll(' ', '\u00A0');
+}
+
 export function countryOfPhone(e164: string): string | null {
   return parsePhoneNumberFromString(e164)?.country ?? null;
 }

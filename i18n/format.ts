@@ -8,7 +8,7 @@ import {
 } from '@domain/days';
 import type {Language} from '@domain/languages';
 import {formatAmount, formatMoney, type Paisa} from '@domain/money';
-import {formatPhone} from '@domain/phone';
+import {unbrokenPhone} from '@domain/phone';
 import {plainQuantity, type Quantity} from '@domain/quantity';
 import {isolate, TRANSLATORS} from './translate';
 
@@ -77,7 +77,7 @@ export function formatFor({
       fenced(
         `${fenced(plainQuantity(qty).replace('-', '−'))} ${unit ?? ''}`.trim(),
       ),
-    phone: e164 => fenced(formatPhone(e164).replaceAll(' ', '\u00A0')),
+    phone: e164 => fenced(unbrokenPhone(e164)),
     day: day =>
       dayAndMonth(day, shortMonths) +
       (yearOf(day) === yearOf(today) ? '' : ` ${yearOf(day)}`),

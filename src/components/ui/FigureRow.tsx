@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
+import {withoutInvisibles} from '@domain/text';
 import {Text, type TextTone} from './Text';
 
 export interface FigureRowProps extends PropsWithChildren {
@@ -15,6 +16,11 @@ export interface FigureRowProps extends PropsWithChildren {
   /** Greyed and crossed out. */
   struck?: boolean;
   onPress?(): void;
+}
+
+/** From "Rs 99,999,999.99" on, what is left of the line can't hold an amount of its own. */
+function isLong(figure = ''): boolean {
+  return withoutInvisibles(figure).length >= 16;
 }
 
 /**
@@ -37,7 +43,8 @@ export function FigureRow({
     <>
       {before}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-        <View className="shrink grow basis-28 gap-0.5">
+        <View
+          className={`shrink grow gap-0.5 ${isLong(figure) ? 'basis-full' : 'basis-28'}`}>
           <Text
             size="strong"
             tone={struck ? 'muted' : 'ink'}

@@ -35,6 +35,7 @@ export function List<Row>({
   const shown = reading.error ? undefined : rows;
   return (
     <FlashList
+      tabIndex={0}
       data={shown ?? []}
       keyExtractor={keyOf}
       renderItem={({item, index}) => (

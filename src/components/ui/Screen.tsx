@@ -42,6 +42,8 @@ export function Screen({
           <View className="flex-1">{children}</View>
         ) : (
           <ScrollView
+            // With no control inside it, a keyboard could not scroll it otherwise.
+            tabIndex={0}
             ref={scroller}
             className="flex-1"
             contentContainerClassName="grow gap-3 px-5 pb-5"

@@ -1,7 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type {ReactNode} from 'react';
 
-import {formatPhone} from '@domain/phone';
+import {unbrokenPhone} from '@domain/phone';
 import {Notice} from '@/components/ui/Notice';
 import {useWords} from '@/hooks/useWords';
 import {useSession} from '@/store/session';
@@ -19,7 +19,7 @@ export function UnsentNotices(): ReactNode {
         icon={CloudUpload}
         text={t('sync.parked', {
           count: unsent,
-          phone: formatPhone(member.phone),
+          phone: unbrokenPhone(member.phone),
         })}
       />
     ));

@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 
-import {formatPhone} from '@domain/phone';
+import {unbrokenPhone} from '@domain/phone';
 import type {MessageKey} from '@i18n/messages';
 import {messageFor, Refusal} from '@i18n/refusal';
 import {fetchMe, requestCode, verifyCode} from '@/api/account';
@@ -71,7 +71,7 @@ export function CodeScreen({route}: ScreenProps<'Code'>): ReactNode {
         />
       }>
       <Text tone="label">
-        {t('auth.codeSentTo', {phone: formatPhone(phone)})}
+        {t('auth.codeSentTo', {phone: unbrokenPhone(phone)})}
       </Text>
       <CodeBoxes code={code} onChange={takeCode} error={error} />
       {secondsLeft > 0 ? (
