@@ -1,11 +1,12 @@
 import type {Day} from '@domain/days';
+import {addDays} from '@domain/days';
 import {sumOf} from '@domain/decimals';
 import type {Paisa} from '@domain/money';
 import type {NamedEntry} from '@domain/records';
 import {moneyInAndOut, walletMoves, type MoneyInAndOut} from '@domain/wallets';
 import type {Books} from './books';
 import {latestFirst, withNames} from './entries';
-import {listWallets, type WalletWithBalance} from './wallets';
+import {listWallets, type WalletWithBalance, walletsOn} from './wallets';
 
 export interface Movement extends MoneyInAndOut {
   entry: NamedEntry;
@@ -27,7 +28,7 @@ export interface CashbookDay extends MoneyInAndOut {
   movements: Movement[];
 }
 
-/** One day of all wallets, or of one. Its opening is worked back from today's balance, so earlier years cost nothing. */
+/** One day of all wallets, or of one. */
 export function readCashbookDay(
   books: Books,
   day: Day,
@@ -39,12 +40,7 @@ export function readCashbookDay(
 
   return books.db.connection().execute(async db => {
     const wallets = await listWallets({db});
-    const sinceOpening = await db
-      .selectFrom('walletDays')
-      .select(({fn}) => ['walletId', fn.sum<Paisa>('amount').as('amount')])
-      .where('date', '>=', day)
-      .groupBy('walletId')
-      .execute();
+    const atOpening = await walletsOn(db, wallets, addDays(day, -1));
     const paid = await withNames(
       latestFirst(db).where('date', '=', day).where('paid', '>', 0),
     );
@@ -53,10 +49,9 @@ export function readCashbookDay(
       entry => isAsked(entry.walletId) || isAsked(entry.toWalletId),
     );
     const moves = entries.flatMap(walletMoves);
-    const balance = sumOf(wallets, each =>
+    const opening = sumOf(atOpening, each =>
       isAsked(each.id) ? each.balance : 0,
     );
-    const opening = balance - sumAsked(sinceOpening);
     return {
       day,
       wallets,

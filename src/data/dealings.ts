@@ -3,7 +3,7 @@ import type {Paisa} from '@domain/money';
 import type {Entry, Party, Wallet} from '@domain/records';
 import type {Books} from './books';
 import {readPartyBalance} from './parties';
-import {readRecords} from './records';
+import {findRecord} from './records';
 import {listWallets} from './wallets';
 
 export interface DealingContext {
@@ -22,7 +22,7 @@ export function readDealingContext(
   partyId?: string,
 ): Promise<DealingContext> {
   return books.db.connection().execute(async db => {
-    const entry = (await readRecords(db, 'entries', [entryId])).get(entryId);
+    const entry = await findRecord(db, 'entries', entryId);
     const {party, balance} = await readPartyBalance(
       db,
       partyId ?? entry?.partyId ?? '',

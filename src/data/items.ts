@@ -1,7 +1,7 @@
 import type {Entry, Item} from '@domain/records';
 import type {Stock} from '@domain/stock';
 import type {Books} from './books';
-import {noLongerThere, readRecords} from './records';
+import {findRecord, noLongerThere} from './records';
 
 export interface StockedItem extends Item, Stock {
   nameKey: string;
@@ -49,9 +49,7 @@ export async function readCountContext(
   entryId: string,
   itemId?: string,
 ): Promise<CountContext> {
-  const entry = (await readRecords(books.db, 'entries', [entryId])).get(
-    entryId,
-  );
+  const entry = await findRecord(books.db, 'entries', entryId);
   return {
     entry,
     item: await readItem(books, itemId ?? entry?.lines[0].itemId ?? ''),

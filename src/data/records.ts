@@ -28,15 +28,26 @@ export async function readRecords<T extends Table>(
   );
 }
 
+export async function findRecord<T extends Table>(
+  db: Db,
+  table: T,
+  id: string,
+): Promise<Records[T] | undefined> {
+  const row = await db
+    .selectFrom<Table>(table)
+    .select('body')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && JSON.parse(row.body);
+}
+
+/** As `findRecord`, for one that should be there. */
 export async function readRecord<T extends Table>(
   db: Db,
   table: T,
   id: string,
 ): Promise<Records[T]> {
-  const row = await db
-    .selectFrom<Table>(table)
-    .select('body')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(noLongerThere);
-  return JSON.parse(row.body);
+  const record = await findRecord(db, table, id);
+  if (!record) throw noLongerThere();
+  return record;
 }

@@ -23,20 +23,13 @@ import {
 import {stockReport, type ItemStock} from '@domain/reports/stock';
 import type {Books} from './books';
 import type {Db} from './tables';
-import {listWallets} from './wallets';
+import {listWallets, walletsOn} from './wallets';
 
 async function readCashFlow(db: Db, period: Period): Promise<Report> {
-  const movedSince = await db
-    .selectFrom('walletDays')
-    .select(({fn}) => ['walletId', fn.sum<Paisa>('amount').as('amount')])
-    .where('date', '>', period.to)
-    .groupBy('walletId')
-    .execute();
-  const closings = (await listWallets({db})).map(({balance, ...wallet}) => ({
+  const wallets = await walletsOn(db, await listWallets({db}), period.to);
+  const closings = wallets.map(({balance, ...wallet}) => ({
     wallet,
-    closing:
-      balance -
-      (movedSince.find(row => row.walletId === wallet.id)?.amount ?? 0),
+    closing: balance,
   }));
   const {rows: moves} = await sql<DatedMove>`
     select min(date) as date, walletId, flow, sum(amount) as amount from walletDays

@@ -1,10 +1,12 @@
 import {sql} from 'kysely';
 
+import type {Day} from '@domain/days';
 import type {Paisa} from '@domain/money';
 import type {Entry, Wallet} from '@domain/records';
 import {walletMoves} from '@domain/wallets';
 import type {Books} from './books';
-import {readRecords} from './records';
+import {findRecord} from './records';
+import type {Db} from './tables';
 
 export interface WalletWithBalance extends Wallet {
   balance: Paisa;
@@ -27,6 +29,24 @@ export async function listWallets({
   });
 }
 
+/** The wallets with their balances at the end of a day. It works back from today, so earlier years cost nothing. */
+export async function walletsOn(
+  db: Db,
+  wallets: WalletWithBalance[],
+  day: Day,
+): Promise<WalletWithBalance[]> {
+  const movedSince = await db
+    .selectFrom('walletDays')
+    .select(({fn}) => ['walletId', fn.sum<Paisa>('amount').as('amount')])
+    .where('date', '>', day)
+    .groupBy('walletId')
+    .execute();
+  return wallets.map(wallet => {
+    const moved = movedSince.find(row => row.walletId === wallet.id);
+    return {...wallet, balance: wallet.balance - (moved?.amount ?? 0)};
+  });
+}
+
 export interface WalletContext {
   /** The entry, if it is already in the book. */
   entry?: Entry;
@@ -40,7 +60,7 @@ export function readWalletContext(
   entryId: string,
 ): Promise<WalletContext> {
   return books.db.connection().execute(async db => {
-    const entry = (await readRecords(db, 'entries', [entryId])).get(entryId);
+    const entry = await findRecord(db, 'entries', entryId);
     const moves = entry ? walletMoves(entry) : [];
     const wallets = (await listWallets({db})).map(wallet => {
       const own = moves.find(move => move.walletId === wallet.id);

@@ -3,7 +3,7 @@ import {earlierOf} from '@domain/conflicts';
 import type {Change, Entry} from '@domain/records';
 import {referencesOf} from '@domain/sync';
 import {changeBooks, type Books} from '../books';
-import {readRecords} from '../records';
+import {findRecord} from '../records';
 import {anyOf} from '../sql';
 import type {BookTables, Db, OpRow} from '../tables';
 import {changeOf, OP_COLUMNS, showOutbox} from './outbox';
@@ -131,7 +131,7 @@ async function hasAllItNeeds(
     ...(editsLostRecord ? [{table: op.tableName, id: op.recordId}] : []),
   ];
   for (const {table, id} of needs)
-    if ((await readRecords(db, table, [id])).size === 0) return false;
+    if (!(await findRecord(db, table, id))) return false;
   return true;
 }
 

@@ -1,6 +1,6 @@
 /** A refused change is edited in the usual form, which reads from the books. So it goes back into them for that long. */
 import type {AnyRecord} from '@domain/records';
-import {noLongerThere, readRecords} from '../records';
+import {findRecord, noLongerThere} from '../records';
 import {anyOf} from '../sql';
 import {storeRecords} from '../store/storeRecords';
 import type {Db, OpRow} from '../tables';
@@ -9,11 +9,11 @@ import {setStanding} from './standing';
 
 type Base = Pick<OpRow, 'baseUpdatedAt' | 'baseVersionId'>;
 
-async function inBooks(
+function inBooks(
   tx: Db,
   {tableName, recordId}: OpRow,
 ): Promise<AnyRecord | undefined> {
-  return (await readRecords(tx, tableName, [recordId])).get(recordId);
+  return findRecord(tx, tableName, recordId);
 }
 
 /** Takes out of the books whatever was reopened and then not saved. */
