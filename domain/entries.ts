@@ -17,6 +17,10 @@ export function isBill(kind: EntryKind): kind is 'sale' | 'purchase' {
   return kind === 'sale' || kind === 'purchase';
 }
 
+export function isPayment(kind: EntryKind): boolean {
+  return kind === 'payment_in' || kind === 'payment_out';
+}
+
 /** What an entry adds to its party's balance. Above 0, the party owes the shop more. */
 export function partyEffect({
   kind,

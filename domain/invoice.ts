@@ -1,11 +1,12 @@
 import {
-  accountRows,
+  bySide,
   printedLines,
-  walletNameOf,
   type Names,
   type PrintedLine,
+  walletNameOf,
 } from './accountRows';
-import {isBill} from './entries';
+import {openingOn} from './balances';
+import {isBill, isPayment, partyEffect} from './entries';
 import type {Paisa} from './money';
 import type {Entry, Party, Shop} from './records';
 
@@ -14,8 +15,8 @@ export interface InvoiceSource extends Names {
   /** Or a payment, whose receipt is made from the same figures. */
   bill: Entry;
   party: Party | null;
-  /** All of the party's, in book order. With none, the invoice shows no balance. */
-  entries: readonly Entry[];
+  /** What the party's entries add to their balance, up to and with this one. With null, the invoice shows no balance. */
+  traded: Paisa | null;
 }
 
 export interface Invoice extends Pick<
@@ -34,16 +35,25 @@ export interface Invoice extends Pick<
 
 /** A bill has one, and so has money from or to a party. The shop's own cash in and out has nobody to hand it to. */
 export function hasReceipt({kind, partyId}: Entry): boolean {
-  const isPayment = kind === 'payment_in' || kind === 'payment_out';
-  return isBill(kind) || (isPayment && partyId !== null);
+  return isBill(kind) || (isPayment(kind) && partyId !== null);
+}
+
+function balanceAround({
+  bill,
+  party,
+  traded,
+}: InvoiceSource): Invoice['balance'] {
+  if (!party || traded === null || bill.status === 'void') return null;
+  const after = openingOn(party, bill.date) + traded;
+  return {
+    before: bySide(party.type, after - partyEffect(bill)),
+    after: bySide(party.type, after),
+  };
 }
 
 export function invoiceOf(source: InvoiceSource): Invoice {
   const {shop, bill, party} = source;
   const {kind, status, date, billNo, discount, total, paid} = bill;
-  const row =
-    party &&
-    accountRows({...source, party}).find(each => each.entryId === bill.id);
   return {
     shop,
     party,
@@ -57,8 +67,6 @@ export function invoiceOf(source: InvoiceSource): Invoice {
     lines: printedLines(bill, source),
     walletName: walletNameOf(bill, source),
     left: total - paid,
-    balance: row
-      ? {before: row.balance - row.billed + row.paid, after: row.balance}
-      : null,
+    balance: balanceAround(source),
   };
 }

@@ -1,6 +1,8 @@
 import type {Day} from './days';
-import {inBookOrder} from './entries';
+import {sumOf} from './decimals';
+import {inBookOrder, partyEffect} from './entries';
 import {groupBy} from './groupBy';
+import {invoiceOf, type Invoice} from './invoice';
 import type {
   Attachment,
   Entry,
@@ -86,4 +88,19 @@ export function statementSourceIn(
     entries: ledger.entriesOf(party),
     units: unitsIn(ledger),
   };
+}
+
+export function invoiceIn(
+  ledger: Ledger,
+  bill: Entry,
+  {withBalance}: {withBalance: boolean},
+): Invoice {
+  const party = ledger.parties.find(each => each.id === bill.partyId) ?? null;
+  const traded =
+    party && withBalance
+      ? sumOf(ledger.entriesOf(party), entry =>
+          inBookOrder(entry, bill) <= 0 ? partyEffect(entry) : 0,
+        )
+      : null;
+  return invoiceOf({...ledger, units: unitsIn(ledger), bill, party, traded});
 }

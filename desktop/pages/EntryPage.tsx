@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 
 import {invoicePaper} from '@documents/invoice';
 import {isBill} from '@domain/entries';
-import {invoiceOf} from '@domain/invoice';
-import {unitsIn} from '@domain/ledger';
+import {invoiceIn} from '@domain/ledger';
 import type {NamedEntry} from '@domain/records';
 import {
   entryFigure,
@@ -66,18 +65,12 @@ function Details({entry}: {entry: NamedEntry}): ReactNode {
 function InvoiceButton({bill}: {bill: NamedEntry}): ReactNode {
   const books = useBooks();
   const {t, ledger, can} = books;
-  const party = ledger.parties.find(each => each.id === bill.partyId) ?? null;
-  const entries =
-    party && can('seePartyBalances') ? ledger.entriesOf(party) : [];
+  const withBalance = can('seePartyBalances');
   return (
     <PaperButton
       label={t('desktop.printBill')}
       make={logo =>
-        invoicePaper(
-          invoiceOf({...ledger, units: unitsIn(ledger), bill, party, entries}),
-          books,
-          logo,
-        )
+        invoicePaper(invoiceIn(ledger, bill, {withBalance}), books, logo)
       }
     />
   );

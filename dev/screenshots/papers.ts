@@ -2,6 +2,7 @@ import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import type {Browser} from '@playwright/test';
 
+import {readInvoice} from '@/data/invoices';
 import {invoicePaper} from '@documents/invoice';
 import type {Paper} from '@documents/pages';
 import {statementPaper} from '@documents/statement/paper';
@@ -13,7 +14,7 @@ import {periodFor, type PeriodChoice} from '@domain/statementPeriods';
 import {openBooks} from '@/data/books';
 import {listParties} from '@/data/parties';
 import {saveAll} from '@/data/save';
-import {readInvoice, readStatementSource} from '@/data/statements';
+import {readStatementSource} from '@/data/statements';
 import {inBookOrder} from '@domain/entries';
 import {LOCAL_OWNER, nodeServices} from '../localBooks';
 import {printPdf} from '../printPdf';

@@ -1,6 +1,6 @@
 import type {Books} from './books';
 import {readValue, writeValue} from './keptValues';
-import {readSharedStatements} from './statements';
+import {readSharedStatements} from './sharedStatements';
 
 const HIDDEN_KEY = 'firstStepsHidden';
 

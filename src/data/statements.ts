@@ -1,13 +1,10 @@
 import {sql} from 'kysely';
 
 import type {Names} from '@domain/accountRows';
-import {invoiceOf, type Invoice} from '@domain/invoice';
 import type {Entry} from '@domain/records';
 import type {StatementSource} from '@domain/statement';
-import type {SharedStatement} from '@domain/statementRound';
 import type {Books} from './books';
 import {latestFirst} from './entries';
-import {readValue, writeValue} from './keptValues';
 import {fromBodies, readRecord} from './records';
 import {anyOf} from './sql';
 import type {Db} from './tables';
@@ -21,7 +18,10 @@ async function readPartyEntries(db: Db, partyId: string): Promise<Entry[]> {
   return fromBodies<Entry>(rows).reverse();
 }
 
-async function readNames(db: Db, entries: readonly Entry[]): Promise<Names> {
+export async function readNames(
+  db: Db,
+  entries: readonly Entry[],
+): Promise<Names> {
   const itemIds = new Set<string>();
   for (const {lines} of entries)
     for (const {itemId} of lines) if (itemId) itemIds.add(itemId);
@@ -51,48 +51,4 @@ export function readStatementSource(
       ...(await readNames(db, entries)),
     };
   });
-}
-
-export function readInvoice(
-  books: Books,
-  entryId: string,
-  {withBalance}: {withBalance: boolean},
-): Promise<Invoice> {
-  return books.db.connection().execute(async db => {
-    const bill = await readRecord(db, 'entries', entryId);
-    const party = bill.partyId
-      ? await readRecord(db, 'parties', bill.partyId)
-      : null;
-    return invoiceOf({
-      shop: await readRecord(db, 'shops', books.shopId),
-      bill,
-      party,
-      entries: party && withBalance ? await readPartyEntries(db, party.id) : [],
-      ...(await readNames(db, [bill])),
-    });
-  });
-}
-
-/** The last one of each party, by its id. */
-export type SharedStatements = Partial<Record<string, SharedStatement>>;
-
-const SHARED_KEY = 'sharedStatements';
-
-export async function readSharedStatements({
-  db,
-}: Pick<Books, 'db'>): Promise<SharedStatements> {
-  return (await readValue<SharedStatements>(db, SHARED_KEY)) ?? {};
-}
-
-export function noteSharedStatement(
-  books: Books,
-  partyId: string,
-  shared: SharedStatement,
-): Promise<void> {
-  return books.db.transaction().execute(async db =>
-    writeValue(db, SHARED_KEY, {
-      ...(await readSharedStatements({db})),
-      [partyId]: shared,
-    }),
-  );
 }

@@ -1,9 +1,9 @@
+import {readInvoice} from '@/data/invoices';
 import {linesOn} from '@dev/printer/escPos';
 import {textJob} from '@documents/receipt/jobs';
 import {receiptOf} from '@documents/receipt/layout';
 import {inPlainText} from '@documents/receipt/plainText';
 import {wordingFor} from '@documents/wording';
-import {readInvoice} from '@/data/statements';
 
 export const figuresOf = ({books}, entry, withBalance = true) =>
   readInvoice(books, entry.id, {withBalance});

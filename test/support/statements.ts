@@ -1,3 +1,4 @@
+import {readInvoice} from '@/data/invoices';
 import {invoicePaper} from '@documents/invoice';
 import {statementPaper} from '@documents/statement/paper';
 import {wordingFor} from '@documents/wording';
@@ -5,7 +6,7 @@ import {statementOf} from '@domain/statement';
 import {periodFor} from '@domain/statementPeriods';
 import {tidyLine} from '@domain/text';
 import {amend} from '@/data/save';
-import {readInvoice, readStatementSource} from '@/data/statements';
+import {readStatementSource} from '@/data/statements';
 
 export async function statementFor(shop, party, period = 'thisMonth') {
   const source = await readStatementSource(shop.books, party.id);

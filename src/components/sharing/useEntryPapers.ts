@@ -1,3 +1,4 @@
+import {readInvoice} from '@/data/invoices';
 import {invoicePaper} from '@documents/invoice';
 import {receiptOf} from '@documents/receipt/layout';
 import {paymentPaper} from '@documents/receipt/paymentPaper';
@@ -5,7 +6,6 @@ import type {Receipt} from '@documents/receipt/rows';
 import {wordingFor, type Wording} from '@documents/wording';
 import {isBill} from '@domain/entries';
 import type {Invoice} from '@domain/invoice';
-import {readInvoice} from '@/data/statements';
 import {useBooks, useCan} from '@/hooks/useBooks';
 import {useServices} from '@/hooks/useServices';
 import {useLanguage} from '@/hooks/useWords';

@@ -1,5 +1,10 @@
 import {useQueryClient} from '@tanstack/react-query';
 
+import {
+  noteSharedStatement,
+  readSharedStatements,
+  type SharedStatements,
+} from '@/data/sharedStatements';
 import {statementMessage} from '@documents/statement/message';
 import {statementPaper} from '@documents/statement/paper';
 import {wordingFor, type Wording} from '@documents/wording';
@@ -11,12 +16,7 @@ import {
   USUAL_PERIOD,
   type PeriodChoice,
 } from '@domain/statementPeriods';
-import {
-  noteSharedStatement,
-  readSharedStatements,
-  readStatementSource,
-  type SharedStatements,
-} from '@/data/statements';
+import {readStatementSource} from '@/data/statements';
 import {useBooks} from '@/hooks/useBooks';
 import {refreshReads, useRead, type Reading} from '@/hooks/useRead';
 import {useServices} from '@/hooks/useServices';

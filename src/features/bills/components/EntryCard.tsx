@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {isBill} from '@domain/entries';
+import {isBill, isPayment} from '@domain/entries';
 import {entryFigure, entrySubject} from '@i18n/describe';
 import type {MessageKey} from '@i18n/messages';
 import {Avatar} from '@/components/ui/Avatar';
@@ -28,12 +28,11 @@ function particularsOf(
   entry: DetailedEntry,
 ): [MessageKey, string | null | undefined][] {
   const {kind, partyId, walletName, billNo, note} = entry;
-  const isPayment = kind === 'payment_in' || kind === 'payment_out';
   // The note of a cash in or out is already its heading.
-  const isCashEntry = isPayment && partyId === null;
+  const isCashEntry = isPayment(kind) && partyId === null;
   return [
-    ['common.wallet', isPayment ? walletName : null],
-    ['entry.reference', isPayment ? billNo : null],
+    ['common.wallet', isPayment(kind) ? walletName : null],
+    ['entry.reference', isPayment(kind) ? billNo : null],
     [
       'ledger.goods',
       entry.reason === 'goods' ? entry.lines[0]?.description : null,
