@@ -1,5 +1,6 @@
+import type {Day} from './days';
 import type {Party} from './records';
-import {searchKey} from './text';
+import {compareText, searchKey} from './text';
 
 export type SearchableParty = Pick<Party, 'id' | 'phone'> & {nameKey: string};
 
@@ -31,5 +32,14 @@ export function findTwin<P extends SearchableParty>(
   return (
     others.find(other => party.phone !== null && other.phone === party.phone) ??
     others.find(other => other.nameKey === nameKey)
+  );
+}
+
+/** Those with the latest entries come first. */
+export function lastSeenFirst<P extends {lastEntryDate: Day | null}>(
+  parties: readonly P[],
+): P[] {
+  return [...parties].sort((a, b) =>
+    compareText(b.lastEntryDate ?? '', a.lastEntryDate ?? ''),
   );
 }

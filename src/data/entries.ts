@@ -1,8 +1,9 @@
 import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
 
-import type {Entry, NamedEntry} from '@domain/records';
+import type {Entry, NamedEntry, Unsaved} from '@domain/records';
+import {newEntry} from './blanks';
 import type {Books} from './books';
-import {noLongerThere} from './records';
+import {findRecord, noLongerThere} from './records';
 import type {BookTables, Db} from './tables';
 
 export type EntryQuery = SelectQueryBuilder<BookTables, 'entries', object>;
@@ -68,4 +69,17 @@ export async function readEntry(
   );
   if (!entry) throw noLongerThere();
   return entry;
+}
+
+/** As much of an entry as its form asks for. */
+export type EntryFields = Pick<Entry, 'id' | 'kind'> & Partial<Unsaved<Entry>>;
+
+/** A new entry with these fields or, if the book has their id, that entry with them changed. */
+export async function entryWith(
+  books: Books,
+  fields: EntryFields,
+): Promise<Unsaved<Entry>> {
+  const saved = await findRecord(books.db, 'entries', fields.id);
+  // Saving it as active is refused if another phone has voided it meanwhile.
+  return newEntry(books, {...saved, ...fields, status: 'active'});
 }

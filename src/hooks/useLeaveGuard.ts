@@ -1,13 +1,17 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 
+import type {MessageKey} from '@i18n/messages';
 import type {Translate} from '@i18n/translate';
 import {ask} from '@/store/dialog';
 import {useWords} from './useWords';
 
-export function askToDiscard(t: Translate): Promise<boolean> {
+export function askToDiscard(
+  t: Translate,
+  title: MessageKey = 'common.discardTitle',
+): Promise<boolean> {
   return ask({
-    title: t('common.discardTitle'),
+    title: t(title),
     message: t('common.discardBody'),
     yes: t('common.discard'),
     no: t('common.keepEditing'),

@@ -38,6 +38,13 @@ test('a part-paid walk-in sale asks for a customer, who can be added on the spot
   await phone.sees('Paid · Cash Rs 300 On credit Rs 200');
 });
 
+test('closing a half-typed new customer asks first', async ({phone}) => {
+  await phone.tap('New sale', 'Choose customer…', 'New customer');
+  await phone.type('Name', 'Bilal');
+  await phone.tap('Close', 'Keep editing');
+  await expect(phone.field('Name')).toHaveValue('Bilal');
+});
+
 test('an item added inside a bill can be sold by its amount', async ({
   phone,
 }) => {

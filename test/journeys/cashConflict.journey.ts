@@ -1,5 +1,6 @@
+import {voidEntry} from '@dev/driver/bills';
 import {cashOut} from '@dev/driver/cashbook';
-import {test} from '@test/support/journey';
+import {expect, test} from '@test/support/journey';
 import {newNumber} from '@test/support/numbers';
 
 async function editAmount(phone, amount) {
@@ -9,9 +10,8 @@ async function editAmount(phone, amount) {
   await phone.sees(`now Rs ${amount}`);
 }
 
-test('a cash out changed on two phones opens both versions from its own screen', async ({
-  newPhone,
-}) => {
+/** Two of the owner's phones, each on the screen of a cash out of Rs 350. */
+async function bothOnTea(newPhone) {
   const number = newNumber();
   const first = await newPhone();
   await first.signIn(number);
@@ -21,6 +21,13 @@ test('a cash out changed on two phones opens both versions from its own screen',
   const second = await newPhone();
   await second.signIn(number);
   await second.tap('Tea…');
+  return [first, second];
+}
+
+test('a cash out changed on two phones opens both versions from its own screen', async ({
+  newPhone,
+}) => {
+  const [first, second] = await bothOnTea(newPhone);
   await second.set({airplane: true});
   await editAmount(second, '400');
   await editAmount(first, '500');
@@ -28,4 +35,16 @@ test('a cash out changed on two phones opens both versions from its own screen',
 
   await second.tap('Changed on two phones');
   await second.sees('In the book', 'Rs 500', 'Set aside', 'Rs 400');
+});
+
+test('an edit of a cash out that another phone has just voided is refused', async ({
+  newPhone,
+}) => {
+  const [first, second] = await bothOnTea(newPhone);
+  await second.tap('Edit');
+  await second.type('Amount', '400');
+  await voidEntry(first);
+  await expect(second.page.getByText(second.t('entry.isVoid'))).toBeAttached();
+  await second.tap('Save');
+  await second.sees(second.t('problems.alreadyVoid'));
 });

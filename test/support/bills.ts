@@ -12,9 +12,6 @@ export function typedBill(shop, typed) {
 export async function saveTypedBill({books}, typed) {
   const bill = billSchema(books.today()).parse(typed);
   const entries = await billEntries(books, bill, books.newId());
-  await saveAll(
-    books,
-    entries.map(record => ({table: 'entries', record})),
-  );
-  return entries;
+  await saveAll(books, entries);
+  return entries.map(({record}) => record);
 }

@@ -19,6 +19,8 @@ const sale: Tour = async ({phone, t, draw}) => {
   await phone.tap(`${t('bills.newItem')}…`);
   await draw('bill-new-item');
   await phone.tap(t('common.close'));
+  await phone.doesNotSee(t('items.salePrice'));
+  await phone.tap(t('common.close'));
   await fillBill(phone, 'sale', {
     party: 'Bilal',
     lines: [{item: 'Sugar', qty: '5'}, {item: 'Ghee'}],
@@ -108,6 +110,7 @@ const longest: Tour = async ({phone, t, draw}) => {
     t('parties.new_customer'),
   );
   await phone.type(t('common.name'), name);
+  await draw('bill-new-customer');
   await phone.tap(t('common.add'));
   await fillBill(phone, 'sale', {lines: [{text: name, price: '999999998.99'}]});
   await draw('bill-editor-longest');

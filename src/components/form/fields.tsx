@@ -84,14 +84,16 @@ export function PhoneField<Typed extends FieldValues, Read>(
   return <LineField inputMode="tel" alwaysLtr {...props} />;
 }
 
-interface ChoiceProps extends FrameProps {
+export interface ChoiceProps extends FrameProps {
   choices: readonly Choice<string>[];
+  onChosen?(value: string): void;
 }
 
 export function ChoiceField<Typed extends FieldValues, Read>({
   control,
   name,
   choices,
+  onChosen,
   ...frame
 }: Bound<Typed, Read> & ChoiceProps): ReactNode {
   const {field, fieldState} = useController({control, name});
@@ -101,7 +103,10 @@ export function ChoiceField<Typed extends FieldValues, Read>({
         label={frame.label}
         choices={choices}
         value={field.value}
-        onChange={field.onChange}
+        onChange={value => {
+          field.onChange(value);
+          onChosen?.(value);
+        }}
       />
     </FieldFrame>
   );

@@ -3,8 +3,7 @@ import {searchKey} from '@domain/text';
 import type {Translate} from '@i18n/translate';
 import type {Books} from '@/data/books';
 import {listItems} from '@/data/items';
-import {ask} from '@/store/dialog';
-import {RowGroup} from '../ui/Card';
+import {askToSaveAnyway} from '../ledger/askToSaveAnyway';
 import {ItemRow} from './ItemRow';
 
 /** True if the item may be saved: no other has its name, or the user saw the other and said to go on. */
@@ -18,14 +17,5 @@ export async function confirmNameIsNew(
     other => other.id !== item.id && other.nameKey === nameKey,
   );
   if (!twin) return true;
-  return ask({
-    title: t('ledger.duplicateTitle'),
-    message: t('items.sameName'),
-    detail: (
-      <RowGroup>
-        <ItemRow item={twin} />
-      </RowGroup>
-    ),
-    yes: t('common.saveAnyway'),
-  });
+  return askToSaveAnyway(t, t('items.sameName'), <ItemRow item={twin} />);
 }

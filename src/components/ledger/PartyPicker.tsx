@@ -1,9 +1,8 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useMemo, useState, type PropsWithChildren, type ReactNode} from 'react';
 
-import {searchParties} from '@domain/partySearch';
+import {lastSeenFirst, searchParties} from '@domain/partySearch';
 import type {PartyType} from '@domain/records';
-import {compareText} from '@domain/text';
 import {listParties, type PartySummary} from '@/data/parties';
 import {useCan} from '@/hooks/useBooks';
 import {useRead} from '@/hooks/useRead';
@@ -15,8 +14,8 @@ import {Loaded} from '../ui/Loaded';
 import {MenuRow} from '../ui/MenuRow';
 import {FirstMatches, SearchSheetBody} from '../ui/SearchSheet';
 import {Sheet} from '../ui/Sheet';
+import {NewPartySheet} from './NewPartySheet';
 import {PartyRow} from './PartyRow';
-import {QuickPartyForm} from './QuickPartyForm';
 
 interface Props extends PropsWithChildren {
   /** Listed first, and what a new party becomes. */
@@ -29,10 +28,8 @@ function likeliestFirst(
   parties: PartySummary[],
   type: PartyType,
 ): PartySummary[] {
-  return [...parties].sort(
-    (a, b) =>
-      Number(b.type === type) - Number(a.type === type) ||
-      compareText(b.lastEntryDate ?? '', a.lastEntryDate ?? ''),
+  return lastSeenFirst(parties).sort(
+    (a, b) => Number(b.type === type) - Number(a.type === type),
   );
 }
 
@@ -56,12 +53,8 @@ export function PartyPicker({
   const canAdd = can(type === 'customer' ? 'addCustomer' : 'manageParties');
 
   return (
-    <Sheet
-      title={t(adding ? `parties.new_${type}` : `parties.choose_${type}`)}
-      onClose={onClose}>
-      {adding ? (
-        <QuickPartyForm type={type} typed={typed} onSaved={onPick} />
-      ) : (
+    <>
+      <Sheet title={t(`parties.choose_${type}`)} onClose={onClose}>
         <SearchSheetBody>
           <SearchBox
             label={t('parties.search')}
@@ -95,7 +88,15 @@ export function PartyPicker({
           </Loaded>
           {typed !== '' && found.length === 0 && <NoMatch />}
         </SearchSheetBody>
+      </Sheet>
+      {adding && (
+        <NewPartySheet
+          type={type}
+          typed={typed}
+          onSaved={onPick}
+          onClose={() => setAdding(false)}
+        />
       )}
-    </Sheet>
+    </>
   );
 }

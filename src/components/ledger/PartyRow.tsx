@@ -5,9 +5,9 @@ import type {PartySummary} from '@/data/parties';
 import {useCan, useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {Avatar} from '../ui/Avatar';
-import {Badge} from '../ui/Badge';
 import {FigureRow} from '../ui/FigureRow';
 import {balanceTone} from './balanceTone';
+import {PastDueBadge} from './PastDueBadge';
 
 /** A party, with its balance if the member may see it. */
 export function PartyRow({
@@ -54,14 +54,7 @@ export function PartyRow({
       figure={format.money(Math.abs(party.balance))}
       figureTone={balanceTone(party.balance)}
       underFigure={balanceSide(party.type, party.balance, t)}>
-      {isLate && (
-        <Badge
-          wash="late"
-          text={t('ledger.amountPastDue', {
-            amount: format.money(Math.abs(party.pastDue)),
-          })}
-        />
-      )}
+      <PastDueBadge pastDue={party.pastDue} />
     </FigureRow>
   );
 }

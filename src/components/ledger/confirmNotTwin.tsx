@@ -3,8 +3,7 @@ import type {Party, Unsaved} from '@domain/records';
 import type {Translate} from '@i18n/translate';
 import type {Books} from '@/data/books';
 import {listParties} from '@/data/parties';
-import {ask} from '@/store/dialog';
-import {RowGroup} from '../ui/Card';
+import {askToSaveAnyway} from './askToSaveAnyway';
 import {PartyRow} from './PartyRow';
 
 /** True if the party may be saved: no other has its name or number, or the user saw the other and said to go on. */
@@ -15,18 +14,10 @@ export async function confirmNotTwin(
 ): Promise<boolean> {
   const twin = findTwin(await listParties(books), party);
   if (!twin) return true;
-  return ask({
-    title: t('ledger.duplicateTitle'),
-    message: t(
-      party.phone !== null && twin.phone === party.phone
-        ? 'parties.samePhone'
-        : 'parties.sameName',
-    ),
-    detail: (
-      <RowGroup>
-        <PartyRow party={{...twin, sharesName: true}} />
-      </RowGroup>
-    ),
-    yes: t('common.saveAnyway'),
-  });
+  const isSamePhone = party.phone !== null && twin.phone === party.phone;
+  return askToSaveAnyway(
+    t,
+    t(isSamePhone ? 'parties.samePhone' : 'parties.sameName'),
+    <PartyRow party={{...twin, sharesName: true}} />,
+  );
 }

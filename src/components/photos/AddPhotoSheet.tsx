@@ -9,6 +9,7 @@ import {useBooks} from '@/hooks/useBooks';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import {showDone} from '@/store/toast';
+import {SaveButton} from '../form/SaveButton';
 import {Button} from '../ui/Button';
 import {Sheet} from '../ui/Sheet';
 import {PAPER_SIZES} from './keepPhoto';
@@ -62,9 +63,8 @@ export function AddPhotoSheet({entry, onClose}: Props): ReactNode {
               label={t('photos.retake')}
               onPress={() => setKept(null)}
             />
-            <Button
+            <SaveButton
               grow
-              label={t('common.save')}
               busy={saving.busy}
               onPress={() => saving.run(kept)}
             />

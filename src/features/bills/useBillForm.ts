@@ -1,10 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
 import {useForm, type FieldErrors} from 'react-hook-form';
 
+import {saveUnlessRepeat} from '@/components/ledger/saveUnlessRepeat';
+import {useEntryId} from '@/components/ledger/useEntryId';
 import {PARTY_TYPE_OF} from '@domain/bills';
-import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
-import {saveAll} from '@/data/save';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useTask, type Task} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
@@ -27,7 +26,7 @@ export function useBillForm(
 ): {form: BillForm; saving: Task<[]>} {
   const t = useWords();
   const {books, today, format} = useOpenShop();
-  const [paymentId] = useState(books.newId);
+  const paymentId = useEntryId();
   const form = useForm({
     resolver: zodResolver(billSchema(today)),
     defaultValues: start,
@@ -35,12 +34,7 @@ export function useBillForm(
 
   async function save(bill: Bill): Promise<void> {
     const entries = await billEntries(books, bill, paymentId);
-    for (const entry of entries)
-      if (!(await confirmNotDuplicate(books, entry, t))) return;
-    await saveAll(
-      books,
-      entries.map(record => ({table: 'entries', record})),
-    );
+    if (!(await saveUnlessRepeat(books, entries, t))) return;
 
     const {id, total} = bill.fields;
     showDone(

@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 
 import {useBooks} from '@/hooks/useBooks';
+import {askToDiscard} from '@/hooks/useLeaveGuard';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
-import {ask} from '@/store/dialog';
 import {showFailure} from '@/store/toast';
 import type {BillForm, TypedBill} from './billForm';
 import {discardDraft, keepDraft} from './drafts';
@@ -43,14 +43,7 @@ export function useDraft(
   }
 
   const discarding = useTask(async () => {
-    const agreed = await ask({
-      title: t('bills.discardTitle'),
-      message: t('common.discardBody'),
-      yes: t('common.discard'),
-      no: t('common.keepEditing'),
-      danger: true,
-    });
-    if (!agreed) return;
+    if (!(await askToDiscard(t, 'bills.discardTitle'))) return;
     await discardDraft(books, form.getValues('id'));
     startAnother();
   });

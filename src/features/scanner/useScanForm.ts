@@ -2,16 +2,16 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 
-import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
+import {saveUnlessRepeat} from '@/components/ledger/saveUnlessRepeat';
 import {useEntryId} from '@/components/ledger/useEntryId';
 import {newAttachment} from '@/data/attachments';
 import {newEntry} from '@/data/blanks';
-import {saveAll} from '@/data/save';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useTask, type Task} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import {showDone} from '@/store/toast';
+import type {UnsavedChange} from '@domain/records';
 import {scanSchema, type Scan, type TypedScan} from './scanForm';
 
 /** The screen that takes the scanner's place. */
@@ -37,12 +37,12 @@ export function useScanForm(blank: TypedScan, storagePath: string): ScanForm {
 
   const saving = useTask(async ({paper, fields}: Scan, next: AfterSave) => {
     const entry = newEntry(books, {...fields, id: entryId, source: 'scan'});
-    if (!(await confirmNotDuplicate(books, entry, t))) return;
     const photo = newAttachment(books, {entryId, storagePath, kind: paper});
-    await saveAll(books, [
+    const changes: UnsavedChange[] = [
       {table: 'entries', record: entry},
       {table: 'attachments', record: {...photo, id: photoId}},
-    ]);
+    ];
+    if (!(await saveUnlessRepeat(books, changes, t))) return;
     showDone(t('scanner.saved', {amount: format.money(entry.total)}));
     allowLeaving();
     navigation.dispatch(StackActions.replace(next, {entryId}));

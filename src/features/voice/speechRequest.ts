@@ -1,5 +1,5 @@
 import type {Language} from '@domain/languages';
-import {compareText} from '@domain/text';
+import {lastSeenFirst} from '@domain/partySearch';
 import type {PartySummary} from '@/data/parties';
 
 /** The most that Apple's recogniser is meant to be given. */
@@ -11,14 +11,8 @@ export function localeOf(language: Language, country: string): string {
   return language === 'ur' ? 'ur-PK' : `${language}-IN`;
 }
 
-export function latestFirst(parties: readonly PartySummary[]): PartySummary[] {
-  return [...parties].sort((a, b) =>
-    compareText(b.lastEntryDate ?? '', a.lastEntryDate ?? ''),
-  );
-}
-
 export function likeliestNames(parties: readonly PartySummary[]): string[] {
-  return latestFirst(parties)
+  return lastSeenFirst(parties)
     .slice(0, MOST_HINTS)
     .map(party => party.name);
 }

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {useState, type ReactNode} from 'react';
 
+import {SaveButton} from '@/components/form/SaveButton';
 import {PARTY_TYPE_OF} from '@domain/bills';
 import {partyEffect} from '@domain/entries';
 import {DayInput} from '@/components/form/DayField';
@@ -10,7 +11,6 @@ import {LineField} from '@/components/form/fields';
 import {BalanceAfter} from '@/components/ledger/BalanceAfter';
 import {BeforeOpeningNotice} from '@/components/ledger/BeforeOpeningNotice';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
-import {Button} from '@/components/ui/Button';
 import {MenuRow} from '@/components/ui/MenuRow';
 import {Screen} from '@/components/ui/Screen';
 import {TextButton} from '@/components/ui/TextButton';
@@ -108,11 +108,7 @@ export function BillEditor({
             wallets={wallets}
             partyName={account?.party.name}
           />
-          <Button
-            label={t('common.save')}
-            busy={saving.busy}
-            onPress={saving.run}
-          />
+          <SaveButton busy={saving.busy} onPress={saving.run} />
         </>
       }>
       {errors.date && (

@@ -13,7 +13,7 @@ import {Sheet} from '@/components/ui/Sheet';
 import type {StockedItem} from '@/data/items';
 import {useCan, useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
-import {QuickItemForm} from './QuickItemForm';
+import {NewItemSheet} from './NewItemSheet';
 
 interface Props {
   kind: BillKind;
@@ -58,12 +58,8 @@ export function ItemPicker({
   );
 
   return (
-    <Sheet
-      title={t(adding ? 'bills.newItem' : 'bills.addToBill')}
-      onClose={onClose}>
-      {adding ? (
-        <QuickItemForm name={name} onSaved={onItem} />
-      ) : (
+    <>
+      <Sheet title={t('bills.addToBill')} onClose={onClose}>
         <SearchSheetBody>
           <SearchBox
             autoFocus
@@ -92,7 +88,14 @@ export function ItemPicker({
           />
           {name !== '' && otherWays}
         </SearchSheetBody>
+      </Sheet>
+      {adding && (
+        <NewItemSheet
+          name={name}
+          onSaved={onItem}
+          onClose={() => setAdding(false)}
+        />
       )}
-    </Sheet>
+    </>
   );
 }

@@ -3,12 +3,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {SaveButton} from '@/components/form/SaveButton';
 import {plainAmount} from '@domain/money';
 import type {Wallet} from '@domain/records';
 import {AmountField} from '@/components/form/fields';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
 import {WalletField} from '@/components/ledger/WalletField';
-import {Button} from '@/components/ui/Button';
 import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
 import {TextButton} from '@/components/ui/TextButton';
 import {listWallets} from '@/data/wallets';
@@ -71,13 +71,7 @@ function WalkInForm({wallets, onFullBill, onClose}: FormProps): ReactNode {
         title={t('ledger.walkInSale')}
         unsaved={isBegun(bill)}
         onClose={onClose}
-        footer={
-          <Button
-            label={t('common.save')}
-            busy={saving.busy}
-            onPress={saving.run}
-          />
-        }>
+        footer={<SaveButton busy={saving.busy} onPress={saving.run} />}>
         {/* Side by side, so that Save stays above a small phone's keyboard. */}
         <View className="flex-row gap-3">
           <View className="flex-1">

@@ -2,18 +2,16 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
+import {SaveButton} from '@/components/form/SaveButton';
+import {useSaveEntry} from '@/components/ledger/useSaveEntry';
 import type {Day} from '@domain/days';
 import {amountField} from '@domain/fields';
 import {DayField} from '@/components/form/DayField';
 import {AmountField, LineField} from '@/components/form/fields';
-import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
 import {WalletField} from '@/components/ledger/WalletField';
-import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
 import {TextButton} from '@/components/ui/TextButton';
-import {newEntry} from '@/data/blanks';
-import {save} from '@/data/save';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
@@ -60,7 +58,8 @@ function CashEntryForm({
   start: {day?: Day; walletId?: string};
 }): ReactNode {
   const t = useWords();
-  const {books, today, format} = useOpenShop();
+  const {today, format} = useOpenShop();
+  const saveEntry = useSaveEntry();
   const [partyId, setPartyId] = useState(editing?.partyId ?? null);
   const [pickingParty, setPickingParty] = useState(false);
   const {control, handleSubmit, formState, clearErrors} = useForm({
@@ -78,8 +77,7 @@ function CashEntryForm({
   const change = isIn ? amountSoFar : -amountSoFar;
 
   const saving = useTask(async ({amount, ...fields}: CashFields) => {
-    const entry = newEntry(books, {
-      ...editing,
+    const isSaved = await saveEntry({
       ...fields,
       id: entryId,
       kind: isIn ? 'payment_in' : 'payment_out',
@@ -87,8 +85,7 @@ function CashEntryForm({
       total: amount,
       paid: amount,
     });
-    if (!(await confirmNotDuplicate(books, entry, t))) return;
-    await save(books, 'entries', entry);
+    if (!isSaved) return;
     showDone(t('cashbook.saved', {amount: format.money(amount)}));
     onClose();
   });
@@ -107,11 +104,7 @@ function CashEntryForm({
         unsaved={formState.isDirty || isMoved}
         onClose={onClose}
         footer={
-          <Button
-            label={t('common.save')}
-            busy={saving.busy}
-            onPress={handleSubmit(saving.run)}
-          />
+          <SaveButton busy={saving.busy} onPress={handleSubmit(saving.run)} />
         }>
         <AmountField
           large

@@ -2,6 +2,9 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
+import {SaveButton} from '@/components/form/SaveButton';
+import {useSaveEntry} from '@/components/ledger/useSaveEntry';
+import {useFormat} from '@/hooks/useBooks';
 import {cashCorrection} from '@domain/cashCount';
 import {amountOrZeroField} from '@domain/fields';
 import {LIMITS} from '@domain/limits';
@@ -10,11 +13,7 @@ import {Refusal} from '@i18n/refusal';
 import {AmountField} from '@/components/form/fields';
 import {CountOutcome} from '@/components/ledger/CountOutcome';
 import {WalletField} from '@/components/ledger/WalletField';
-import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
-import {newEntry} from '@/data/blanks';
-import {save} from '@/data/save';
-import {useOpenShop} from '@/hooks/useBooks';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import {showDone} from '@/store/toast';
@@ -35,7 +34,8 @@ export function CountCashSheet(): ReactNode {
 
 function CountCashForm({entryId, wallets, onClose}: CashFormProps): ReactNode {
   const t = useWords();
-  const {books, format} = useOpenShop();
+  const format = useFormat();
+  const saveEntry = useSaveEntry();
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(cashCountSchema),
     defaultValues: {counted: '', walletId: defaultWallet(wallets)?.id ?? ''},
@@ -53,11 +53,7 @@ function CountCashForm({entryId, wallets, onClose}: CashFormProps): ReactNode {
           ? 'cashbook.extraNote'
           : 'cashbook.shortNote',
       );
-      await save(
-        books,
-        'entries',
-        newEntry(books, {...correction, id: entryId, walletId, note}),
-      );
+      await saveEntry({...correction, id: entryId, walletId, note});
     }
     showDone(t(correction ? 'cashbook.differenceSaved' : 'cashbook.tallies'));
     onClose();
@@ -69,11 +65,7 @@ function CountCashForm({entryId, wallets, onClose}: CashFormProps): ReactNode {
       unsaved={typed !== ''}
       onClose={onClose}
       footer={
-        <Button
-          label={t('common.save')}
-          busy={saving.busy}
-          onPress={handleSubmit(saving.run)}
-        />
+        <SaveButton busy={saving.busy} onPress={handleSubmit(saving.run)} />
       }>
       {wallets.length > 1 && (
         <WalletField

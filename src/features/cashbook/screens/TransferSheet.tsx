@@ -4,6 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
+import {SaveButton} from '@/components/form/SaveButton';
+import {useSaveEntry} from '@/components/ledger/useSaveEntry';
 import {amountField} from '@domain/fields';
 import {AmountField} from '@/components/form/fields';
 import {DayAndNoteFields} from '@/components/ledger/DayAndNoteFields';
@@ -11,8 +13,6 @@ import {WalletField} from '@/components/ledger/WalletField';
 import {Blank} from '@/components/ui/Blank';
 import {Button} from '@/components/ui/Button';
 import {Sheet} from '@/components/ui/Sheet';
-import {newEntry} from '@/data/blanks';
-import {save} from '@/data/save';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
@@ -72,7 +72,8 @@ function TransferForm({
   onClose,
 }: CashFormProps): ReactNode {
   const t = useWords();
-  const {books, today, format} = useOpenShop();
+  const {today, format} = useOpenShop();
+  const saveEntry = useSaveEntry();
   const {control, handleSubmit, formState, setValue} = useForm({
     resolver: zodResolver(transferFormSchema(today)),
     defaultValues: typedTransfer(wallets, today, editing),
@@ -84,15 +85,13 @@ function TransferForm({
   const moved = amountField.safeParse(typedAmount).data ?? 0;
 
   const saving = useTask(async ({amount, ...fields}: TransferFields) => {
-    const entry = newEntry(books, {
-      ...editing,
+    await saveEntry({
       ...fields,
       id: entryId,
       kind: 'transfer',
       total: amount,
       paid: amount,
     });
-    await save(books, 'entries', entry);
     showDone(t('cashbook.saved', {amount: format.money(amount)}));
     onClose();
   });
@@ -104,11 +103,7 @@ function TransferForm({
       unsaved={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button
-          label={t('common.save')}
-          busy={saving.busy}
-          onPress={handleSubmit(saving.run)}
-        />
+        <SaveButton busy={saving.busy} onPress={handleSubmit(saving.run)} />
       }>
       <AmountField
         large

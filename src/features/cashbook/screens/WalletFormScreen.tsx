@@ -2,10 +2,10 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
+import {SaveButton} from '@/components/form/SaveButton';
 import {WALLET_KINDS, type Wallet, type WalletKind} from '@domain/records';
 import {FieldFrame} from '@/components/form/FieldFrame';
 import {AmountField, LineField} from '@/components/form/fields';
-import {Button} from '@/components/ui/Button';
 import {Chips} from '@/components/ui/Chips';
 import {LoadedScreen, Screen} from '@/components/ui/Screen';
 import {newWallet} from '@/data/blanks';
@@ -82,11 +82,7 @@ function WalletForm({editing, others, onSaved}: FormProps): ReactNode {
     <Screen
       title={t(editing ? 'cashbook.editWallet' : 'cashbook.addWallet')}
       footer={
-        <Button
-          label={t('common.save')}
-          busy={saving.busy}
-          onPress={handleSubmit(saving.run)}
-        />
+        <SaveButton busy={saving.busy} onPress={handleSubmit(saving.run)} />
       }>
       <FieldFrame label={t('cashbook.kind')}>
         <Chips

@@ -3,11 +3,11 @@ import type {ReactNode} from 'react';
 import {FormProvider, useForm, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
 
+import {SaveButton} from '@/components/form/SaveButton';
 import type {Item, Unsaved} from '@domain/records';
 import {AmountField, QuantityField} from '@/components/form/fields';
 import {confirmNameIsNew} from '@/components/items/confirmNameIsNew';
 import {ItemFields} from '@/components/items/ItemFields';
-import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
 import {Text} from '@/components/ui/Text';
 import {TextButton} from '@/components/ui/TextButton';
@@ -70,11 +70,7 @@ export function ItemForm({item, onSaved, onAnother}: Props): ReactNode {
       title={t(isNew ? 'items.add' : 'items.edit')}
       footer={
         <>
-          <Button
-            label={t('common.save')}
-            busy={saving.busy}
-            onPress={saveAnd(onSaved)}
-          />
+          <SaveButton busy={saving.busy} onPress={saveAnd(onSaved)} />
           {isNew && (
             <TextButton
               label={t('common.saveAndAddAnother')}

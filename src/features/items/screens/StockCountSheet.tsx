@@ -2,20 +2,20 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
+import {SaveButton} from '@/components/form/SaveButton';
+import {useSaveEntry} from '@/components/ledger/useSaveEntry';
+import {entryWith} from '@/data/entries';
 import {quantityOrZeroField} from '@domain/fields';
 import {plainQuantity} from '@domain/quantity';
-import type {Entry, Item, Unsaved} from '@domain/records';
+import type {Entry, Item} from '@domain/records';
 import {LineField, QuantityField} from '@/components/form/fields';
 import {CountOutcome} from '@/components/ledger/CountOutcome';
 import {DayAndNoteFields} from '@/components/ledger/DayAndNoteFields';
 import {useEntryId} from '@/components/ledger/useEntryId';
-import {Button} from '@/components/ui/Button';
 import {Notice} from '@/components/ui/Notice';
 import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
 import {TextButton} from '@/components/ui/TextButton';
-import {newEntry} from '@/data/blanks';
 import {readCountContext} from '@/data/items';
-import {save} from '@/data/save';
 import {readQtyBeforeCount} from '@/data/stockHistory';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useRead} from '@/hooks/useRead';
@@ -71,6 +71,7 @@ function CountForm({
 }: FormProps): ReactNode {
   const t = useWords();
   const {books, today, format} = useOpenShop();
+  const saveEntry = useSaveEntry();
   const [moving, setMoving] = useState(false);
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(countFormSchema(today)),
@@ -86,11 +87,11 @@ function CountForm({
 
   // A new count is of the shelf as it is now, even if the form was opened before midnight.
   const date = editing ? chosenDate : today;
-  const datedCount = (): Unsaved<Entry> =>
-    newEntry(books, {...editing, kind: 'stock_count', id: entryId, date});
+  const count = {id: entryId, kind: 'stock_count', date} as const;
   const {data: inBook} = useRead(
     ['qtyBeforeCount', entryId, item.id, date],
-    () => readQtyBeforeCount(books, item.id, datedCount()),
+    async () =>
+      readQtyBeforeCount(books, item.id, await entryWith(books, count)),
     {keepPrevious: true},
   );
 
@@ -103,7 +104,7 @@ function CountForm({
       unitPrice: 0,
       lineTotal: 0,
     };
-    await save(books, 'entries', {...datedCount(), note, lines: [line]});
+    await saveEntry({...count, note, lines: [line]});
     showDone(
       t('items.counted', {
         name: item.name,
@@ -126,11 +127,7 @@ function CountForm({
         unsaved={formState.isDirty || isMoved}
         onClose={onClose}
         footer={
-          <Button
-            label={t('common.save')}
-            busy={saving.busy}
-            onPress={handleSubmit(saving.run)}
-          />
+          <SaveButton busy={saving.busy} onPress={handleSubmit(saving.run)} />
         }>
         {!editing && <Notice wash="late" text={t('items.countAdvice')} />}
         <QuantityField

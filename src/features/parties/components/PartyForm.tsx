@@ -3,11 +3,11 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 
+import {SaveButton} from '@/components/form/SaveButton';
 import {formatPhone} from '@domain/phone';
 import {PARTY_TYPES, type Party, type Unsaved} from '@domain/records';
 import {ChoiceField, LineField, PhoneField} from '@/components/form/fields';
 import {confirmNotTwin} from '@/components/ledger/confirmNotTwin';
-import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
 import {TextButton} from '@/components/ui/TextButton';
 import {save} from '@/data/save';
@@ -64,8 +64,7 @@ export function PartyForm({party, onSaved, onAnother}: Props): ReactNode {
       title={t(isNew ? 'parties.add' : 'parties.edit')}
       footer={
         <>
-          <Button
-            label={t('common.save')}
+          <SaveButton
             busy={saving.busy}
             onPress={handleSubmit(fields => saving.run(fields, onSaved))}
           />

@@ -2,6 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 
+import {SaveButton} from '@/components/form/SaveButton';
+import {useSaveEntry} from '@/components/ledger/useSaveEntry';
 import {
   dealingFields,
   dealingOf,
@@ -15,16 +17,12 @@ import {
   type DatedDealing,
   type TypedDealing,
 } from '@/components/dealing/dealingForm';
-import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
 import {PartyPicker} from '@/components/ledger/PartyPicker';
 import {shortName} from '@/components/ledger/shortName';
 import {useEntryId} from '@/components/ledger/useEntryId';
-import {Button} from '@/components/ui/Button';
 import {LoadedSheet, Sheet} from '@/components/ui/Sheet';
 import {TextButton} from '@/components/ui/TextButton';
-import {newEntry} from '@/data/blanks';
 import {readDealingContext, type DealingContext} from '@/data/dealings';
-import {save} from '@/data/save';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useRead} from '@/hooks/useRead';
 import {useTask} from '@/hooks/useTask';
@@ -79,6 +77,7 @@ function DealingForm({
 }: FormProps): ReactNode {
   const t = useWords();
   const {books, today, format} = useOpenShop();
+  const saveEntry = useSaveEntry();
   const [moving, setMoving] = useState(false);
   const editing = newDirection ? undefined : entry;
 
@@ -107,19 +106,19 @@ function DealingForm({
   });
 
   const saving = useTask(async ({date, note, ...dealing}: DatedDealing) => {
-    const fields = dealingFields(dealing, entry?.lines[0]?.id ?? books.newId());
-    const next = newEntry(books, {
-      ...entry,
-      ...fields,
+    const fields = {
+      ...dealingFields(dealing, entry?.lines[0]?.id ?? books.newId()),
       id: entryId,
       partyId: party.id,
       date,
       note,
-    });
-    if (!(await confirmNotDuplicate(books, next, t))) return;
-    await save(books, 'entries', next);
+    };
+    if (!(await saveEntry(fields))) return;
     showDone(
-      t('dealings.saved', {amount: format.money(next.total), name: party.name}),
+      t('dealings.saved', {
+        amount: format.money(fields.total),
+        name: party.name,
+      }),
     );
     onClose();
   });
@@ -139,8 +138,7 @@ function DealingForm({
         unsaved={form.formState.isDirty || isMoved}
         onClose={onClose}
         footer={
-          <Button
-            label={t('common.save')}
+          <SaveButton
             busy={saving.busy}
             onPress={form.handleSubmit(saving.run)}
           />

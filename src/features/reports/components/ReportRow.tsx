@@ -1,6 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 import type {ReactNode} from 'react';
 
+import {PastDueBadge} from '@/components/ledger/PastDueBadge';
 import type {Listing, ListingRow} from '@documents/reports/view';
 import {RowGroup} from '@/components/ui/Card';
 import {FigureRow} from '@/components/ui/FigureRow';
@@ -8,7 +9,6 @@ import {TextButton} from '@/components/ui/TextButton';
 import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {View} from 'react-native';
-import {Badge} from '@/components/ui/Badge';
 import {Text} from '@/components/ui/Text';
 
 interface Props {
@@ -56,14 +56,7 @@ export function ReportRow({
           listing.isItemised ? listing.columns[last].head : undefined
         }
         onPress={onOpen}>
-        {pastDue?.amount ? (
-          <Badge
-            wash="late"
-            text={t('ledger.amountPastDue', {
-              amount: format.money(pastDue.amount),
-            })}
-          />
-        ) : null}
+        <PastDueBadge pastDue={pastDue?.amount ?? 0} />
       </FigureRow>
       {listing.isItemised && parts.length > 0 && (
         <View className="flex-row flex-wrap gap-x-5 gap-y-2 px-4 py-3">

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {WalletField} from '@/components/ledger/WalletField';
 import type {Party, Wallet} from '@domain/records';
 import {DayField} from '@/components/form/DayField';
 import {AmountField, ChoiceField, LineField} from '@/components/form/fields';
@@ -97,11 +98,11 @@ export function ScanFields({control, scan, party, wallets}: Props): ReactNode {
         />
       )}
       {movesWallet(scan) && (
-        <ChoiceField
+        <WalletField
           control={control}
           name="walletId"
           label={t('common.wallet')}
-          choices={wallets.map(({id, name}) => ({value: id, label: name}))}
+          wallets={wallets}
         />
       )}
     </>

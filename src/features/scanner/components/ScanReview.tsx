@@ -3,6 +3,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import {useRef, useState, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
+import {SaveButton} from '@/components/form/SaveButton';
 import {papersFor} from '@domain/attachments';
 import type {AttachmentKind, Wallet} from '@domain/records';
 import {usePhotoUri} from '@/components/photos/usePhotoUri';
@@ -83,11 +84,7 @@ export function ScanReview({storagePath, wallets, onRetake}: Props): ReactNode {
       }
       footer={
         !choosing && (
-          <Button
-            label={t('common.save')}
-            busy={saving.busy}
-            onPress={() => save('Entry')}
-          />
+          <SaveButton busy={saving.busy} onPress={() => save('Entry')} />
         )
       }>
       <View className="mx-5 mb-2 h-1/3 overflow-hidden rounded-2xl bg-ink">

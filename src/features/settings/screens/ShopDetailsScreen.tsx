@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 
+import {SaveButton} from '@/components/form/SaveButton';
 import {optional, textField} from '@domain/fields';
 import {LIMITS} from '@domain/limits';
 import {formatPhone} from '@domain/phone';
@@ -10,7 +11,6 @@ import {LineField} from '@/components/form/fields';
 import {LetterheadPreview} from '@/components/shop/LetterheadPreview';
 import {ShopFields} from '@/components/shop/ShopFields';
 import {shopFormSchema} from '@/components/shop/shopForm';
-import {Button} from '@/components/ui/Button';
 import {Screen} from '@/components/ui/Screen';
 import {amend} from '@/data/save';
 import {useOpenShop} from '@/hooks/useBooks';
@@ -52,8 +52,7 @@ export function ShopDetailsScreen({
     <Screen
       title={t('shop.details')}
       footer={
-        <Button
-          label={t('common.save')}
+        <SaveButton
           busy={saving.busy}
           onPress={form.handleSubmit(saving.run)}
         />

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {PastDueBadge} from '@/components/ledger/PastDueBadge';
 import {Avatar} from '@/components/ui/Avatar';
-import {Badge} from '@/components/ui/Badge';
 import {RowGroup} from '@/components/ui/Card';
 import {FigureRow} from '@/components/ui/FigureRow';
 import {Icon} from '@/components/ui/Icon';
@@ -44,12 +44,7 @@ export function RoundRow({
           turn === 'waiting' ? 'ledger.owesYou' : `statements.${turn}`,
         )}
         onPress={onPress}>
-        {party.pastDue > 0 && (
-          <Badge
-            wash="late"
-            text={t('ledger.amountPastDue', {amount: money(party.pastDue)})}
-          />
-        )}
+        <PastDueBadge pastDue={party.pastDue} />
       </FigureRow>
     </RowGroup>
   );

@@ -9,7 +9,7 @@ import {RowGroup} from '@/components/ui/Card';
 import {MenuRow} from '@/components/ui/MenuRow';
 import type {PartySummary} from '@/data/parties';
 import {useWords} from '@/hooks/useWords';
-import {latestFirst} from '../speechRequest';
+import {lastSeenFirst} from '@domain/partySearch';
 
 /** With more than this, searching is quicker than reading. */
 const MOST_CANDIDATES = 5;
@@ -47,7 +47,7 @@ export function DraftParty({
           hideLabel={!hasCandidates}
           error={error}>
           <RowGroup>
-            {latestFirst(candidates)
+            {lastSeenFirst(candidates)
               .slice(0, MOST_CANDIDATES)
               .map(each => (
                 <PartyRow

@@ -3,6 +3,7 @@ import Package from 'lucide-react-native/icons/package';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type {ReactNode} from 'react';
 
+import {useSaveEntry} from '@/components/ledger/useSaveEntry';
 import {usualPrice} from '@domain/bills';
 import {dealingFields} from '@domain/dealings';
 import {amountField} from '@domain/fields';
@@ -11,7 +12,6 @@ import {DealingBalance} from '@/components/dealing/DealingBalance';
 import {DealingFields} from '@/components/dealing/DealingFields';
 import type {DatedDealing} from '@/components/dealing/dealingForm';
 import {FieldFrame} from '@/components/form/FieldFrame';
-import {confirmNotDuplicate} from '@/components/ledger/confirmNotDuplicate';
 import {useEntryId} from '@/components/ledger/useEntryId';
 import {Button} from '@/components/ui/Button';
 import {Chips} from '@/components/ui/Chips';
@@ -20,8 +20,6 @@ import {Pending} from '@/components/ui/Loaded';
 import {Notice} from '@/components/ui/Notice';
 import {Screen} from '@/components/ui/Screen';
 import {TextButton} from '@/components/ui/TextButton';
-import {newEntry} from '@/data/blanks';
-import {save} from '@/data/save';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {askToDiscard, useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useTask} from '@/hooks/useTask';
@@ -46,6 +44,7 @@ export function DraftStep({book, sentence, draft, onRetry}: Props): ReactNode {
   const navigation = useNavigation();
   const {books, format} = useOpenShop();
   const entryId = useEntryId();
+  const saveEntry = useSaveEntry();
   const release = useLeaveGuard(true);
   const {
     form,
@@ -65,19 +64,17 @@ export function DraftStep({book, sentence, draft, onRetry}: Props): ReactNode {
 
   const saving = useTask(async ({date, note, ...dealing}: DatedDealing) => {
     if (!party) return;
-    const entry = newEntry(books, {
+    const fields = {
       ...dealingFields(dealing, books.newId()),
       id: entryId,
       partyId: party.id,
       date,
       note,
-      source: 'voice',
-    });
-    if (!(await confirmNotDuplicate(books, entry, t))) return;
-    await save(books, 'entries', entry);
+    };
+    if (!(await saveEntry({...fields, source: 'voice'}))) return;
     showDone(
       t('dealings.saved', {
-        amount: format.money(entry.total),
+        amount: format.money(fields.total),
         name: party.name,
       }),
     );

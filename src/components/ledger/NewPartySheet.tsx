@@ -13,6 +13,7 @@ import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import {LineField, PhoneField} from '../form/fields';
 import {Button} from '../ui/Button';
+import {Sheet} from '../ui/Sheet';
 import {confirmNotTwin} from './confirmNotTwin';
 
 interface Props {
@@ -20,14 +21,20 @@ interface Props {
   /** What was searched for: the start of a name, or a number. */
   typed: string;
   onSaved(partyId: string): void;
+  onClose(): void;
 }
 
 /** A new party from only a name and a number. */
-export function QuickPartyForm({type, typed, onSaved}: Props): ReactNode {
+export function NewPartySheet({
+  type,
+  typed,
+  onSaved,
+  onClose,
+}: Props): ReactNode {
   const t = useWords();
   const {books, shop} = useOpenShop();
   const [id] = useState(books.newId);
-  const {control, handleSubmit} = useForm({
+  const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(
       z.object({
         name: nameField,
@@ -47,7 +54,17 @@ export function QuickPartyForm({type, typed, onSaved}: Props): ReactNode {
   });
 
   return (
-    <>
+    <Sheet
+      title={t(`parties.new_${type}`)}
+      unsaved={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common.add')}
+          busy={saving.busy}
+          onPress={handleSubmit(saving.run)}
+        />
+      }>
       <LineField
         control={control}
         name="name"
@@ -61,11 +78,6 @@ export function QuickPartyForm({type, typed, onSaved}: Props): ReactNode {
         label={t('common.phone')}
         placeholder={t('common.optional')}
       />
-      <Button
-        label={t('common.add')}
-        busy={saving.busy}
-        onPress={handleSubmit(saving.run)}
-      />
-    </>
+    </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import {confirmNameIsNew} from '@/components/items/confirmNameIsNew';
 import {ItemFields} from '@/components/items/ItemFields';
 import {itemFormSchema, type ItemBasics} from '@/components/items/itemForm';
 import {Button} from '@/components/ui/Button';
+import {Sheet} from '@/components/ui/Sheet';
 import {newItem} from '@/data/blanks';
 import {readItem, type StockedItem} from '@/data/items';
 import {save} from '@/data/save';
@@ -17,10 +18,11 @@ interface Props {
   /** What was searched for. */
   name: string;
   onSaved(item: StockedItem): void;
+  onClose(): void;
 }
 
 /** A new item from only a name, a unit and a price. */
-export function QuickItemForm({name, onSaved}: Props): ReactNode {
+export function NewItemSheet({name, onSaved, onClose}: Props): ReactNode {
   const t = useWords();
   const books = useBooks();
   const [id] = useState(books.newId);
@@ -37,13 +39,20 @@ export function QuickItemForm({name, onSaved}: Props): ReactNode {
   });
 
   return (
-    <FormProvider {...form}>
-      <ItemFields autoFocus={name === ''} />
-      <Button
-        label={t('bills.addToBill')}
-        busy={saving.busy}
-        onPress={form.handleSubmit(saving.run)}
-      />
-    </FormProvider>
+    <Sheet
+      title={t('bills.newItem')}
+      unsaved={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('bills.addToBill')}
+          busy={saving.busy}
+          onPress={form.handleSubmit(saving.run)}
+        />
+      }>
+      <FormProvider {...form}>
+        <ItemFields autoFocus={name === ''} />
+      </FormProvider>
+    </Sheet>
   );
 }
