@@ -1,25 +1,19 @@
-import {openShop, rs} from '@test/support/shop';
+import {billToBilal} from '@test/support/receipts';
+import {openShop} from '@test/support/shop';
 import {invoiceFor, pagesOf, wordsOf} from '@test/support/statements';
-
-async function billToBilal() {
-  const shop = await openShop();
-  const party = await shop.addParty('Bilal', {
-    openingBalance: rs(3000),
-    openingDate: '2026-10-17',
-  });
-  const sugar = await shop.addItem('Sugar', 20, 140, {unit: 'kg'});
-  const bill = await shop.sell([[sugar, 5, 165]], {
-    party,
-    discount: 25,
-    paid: 300,
-  });
-  return {shop, party, bill};
-}
 
 test('an invoice shows its lines, its discount, what was paid and what is left', async () => {
   const {shop, bill} = await billToBilal();
   expect(wordsOf(await invoiceFor(shop, bill))).toContain(
     '1 Sugar 5 kg 165 825 Subtotal 825 Less discount Rs 25 Bill total Rs 800 Paid · Cash Rs 300 Left on this bill Rs 500',
+  );
+});
+
+test('a purchase says that the shop paid', async () => {
+  const shop = await openShop();
+  const purchase = await shop.buy([['Rice', 10, 300]]);
+  expect(wordsOf(await invoiceFor(shop, purchase))).toContain(
+    'We paid · Cash Rs 3,000',
   );
 });
 

@@ -1,7 +1,6 @@
 import type {Invoice} from '@domain/invoice';
 import {subtotalOf} from '@domain/lines';
 import type {Paisa} from '@domain/money';
-import {whoOwes} from './balanceWords';
 import {
   beside,
   framed,
@@ -12,9 +11,10 @@ import {
   type Block,
 } from './layout/blocks';
 import type {Table} from './layout/table';
-import {aside, figure, label, text, type TextStyle} from './layout/text';
+import {aside, figure, text, type TextStyle} from './layout/text';
 import {pagedHtml, type Paper} from './pages';
-import {addressee, headline} from './parts';
+import {addressee, headline, namedBalance} from './parts';
+import {paidWithBill} from './paymentWords';
 import {pdfName} from './pdfName';
 import type {Wording} from './wording';
 
@@ -100,10 +100,9 @@ function linesTable(
   };
 }
 
-function totals(
-  {status, discount, total, paid, walletName, left}: Invoice,
-  {t, format}: Wording,
-): Block {
+function totals(invoice: Invoice, wording: Wording): Block {
+  const {status, discount, total, paid, left} = invoice;
+  const {t, format} = wording;
   const line = (name: string, amount: Paisa, style?: TextStyle): Block =>
     stack(
       gap(4),
@@ -116,7 +115,7 @@ function totals(
       gap(4),
     );
   const settlement = stack(
-    line(format.parts(t('paper.paid_customer'), paid > 0 && walletName), paid),
+    line(paidWithBill(invoice, wording), paid),
     rule(2),
     line(t('paper.leftOnBill'), left, {size: 'heading', bold: true}),
   );
@@ -134,13 +133,9 @@ function balances(
   wording: Wording,
 ): Block | null {
   if (!party || !balance) return null;
-  const {t, format} = wording;
+  const {t} = wording;
   const side = (name: string, amount: Paisa): {grow: Block} => ({
-    grow: stack(
-      label(name),
-      figure(format.money(Math.abs(amount)), {size: 'heading', bold: true}),
-      aside(whoOwes({shop, party}, amount, wording)),
-    ),
+    grow: namedBalance(name, {shop, party}, amount, wording),
   });
   return framed(
     beside(

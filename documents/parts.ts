@@ -1,7 +1,9 @@
 /** Sections that statements, invoices and reports have in common. */
-import type {Party} from '@domain/records';
+import type {Paisa} from '@domain/money';
+import type {Party, Shop} from '@domain/records';
+import {whoOwes} from './balanceWords';
 import {beside, framed, stack, type Block} from './layout/blocks';
-import {figure, label, text} from './layout/text';
+import {aside, figure, label, text} from './layout/text';
 import type {Wording} from './wording';
 
 export interface NamedFigure {
@@ -33,6 +35,23 @@ export function headline(
       ...under,
     ),
     'accent',
+  );
+}
+
+/** A party's balance, with who owes whom under it. */
+export function namedBalance(
+  name: string,
+  account: {shop: Shop; party: Party},
+  balance: Paisa,
+  wording: Wording,
+): Block {
+  return stack(
+    label(name),
+    figure(wording.format.money(Math.abs(balance)), {
+      size: 'heading',
+      bold: true,
+    }),
+    aside(whoOwes(account, balance, wording)),
   );
 }
 

@@ -1,4 +1,5 @@
 import type {Paisa} from './money';
+import {readUpiId} from './payTo';
 import type {Shop, Wallet} from './records';
 
 export interface HowToPay {
@@ -7,9 +8,6 @@ export interface HowToPay {
   /** What a QR code holds, so that a UPI app opens with the amount filled in. */
   upiLink: string | null;
 }
-
-/** Unlike an email address, it has no dot after the @. */
-const UPI_ID = /^[\w.-]+@[a-z\d]+$/i;
 
 function upiLink(shop: Shop, upiId: string, amount: Paisa): string {
   const rupees = (amount / 100).toFixed(2);
@@ -24,7 +22,7 @@ export function howToPay(
 ): HowToPay | null {
   if (amount <= 0) return null;
   const ways = wallets.flatMap(({name, payTo}) => (payTo ? {name, payTo} : []));
-  const upi = ways.find(way => UPI_ID.test(way.payTo));
+  const upi = ways.find(way => readUpiId(way.payTo) !== null);
   return {
     amount,
     ways,

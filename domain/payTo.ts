@@ -9,9 +9,10 @@ import {readPhone} from './phone';
 import type {WalletKind} from './records';
 import {asciiDigits} from './text';
 
+/** Unlike an email address, it has no dot after the @. */
 const UPI_ID = /^[a-z0-9][a-z0-9._-]+@[a-z][a-z0-9]+$/;
 
-function readUpiId(typed: string): string | null {
+export function readUpiId(typed: string): string | null {
   const id = typed.toLowerCase();
   return UPI_ID.test(id) ? id : null;
 }

@@ -5,28 +5,18 @@ import {hasReceipt} from '@domain/invoice';
 import {LIMITS} from '@domain/limits';
 import {subtotalOf} from '@domain/lines';
 import {formatAmount} from '@domain/money';
-import {asOneLine, figuresOf, printed, receiptIn} from '@test/support/receipts';
-import {openShop, rs} from '@test/support/shop';
+import {
+  asOneLine,
+  billToBilal,
+  figuresOf,
+  printed,
+  receiptIn,
+} from '@test/support/receipts';
+import {openShop} from '@test/support/shop';
 import {wordsOf} from '@test/support/statements';
 import {paymentPaper} from './paymentPaper';
 import {inPlainText} from './plainText';
 import {ROLLS} from './rows';
-
-async function billToBilal() {
-  const shop = await openShop();
-  const party = await shop.addParty('Bilal', {
-    openingBalance: rs(3000),
-    openingDate: '2026-10-17',
-  });
-  const sugar = await shop.addItem('Sugar', 20, 140, {unit: 'kg'});
-  const bill = await shop.sell([[sugar, 5, 165]], {
-    party,
-    discount: 25,
-    paid: 300,
-    note: 'Slow payer',
-  });
-  return {shop, party, bill, invoice: await figuresOf(shop, bill)};
-}
 
 const wordsOn = invoice => asOneLine(printed(invoice));
 const withItem = (invoice, description) => ({

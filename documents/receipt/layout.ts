@@ -4,8 +4,9 @@ import type {Invoice} from '@domain/invoice';
 import {subtotalOf} from '@domain/lines';
 import type {Shop} from '@domain/records';
 import {whoOwes} from '../balanceWords';
+import {paidWithBill, whoPaid} from '../paymentWords';
 import type {Wording} from '../wording';
-import {whoPaid} from './paymentWords';
+
 import {centred, row, type Receipt, type Row} from './rows';
 
 type Part = (Row | false)[];
@@ -44,7 +45,7 @@ function items(
 
 function billParts(invoice: Invoice, wording: Wording): Part[] {
   const {kind, status, billNo, date, party} = invoice;
-  const {lines, discount, total, paid, walletName, left} = invoice;
+  const {lines, discount, total, paid, left} = invoice;
   const {t, format, typed} = wording;
   const isVoid = status === 'void';
   const [title, nobody] =
@@ -72,11 +73,7 @@ function billParts(invoice: Invoice, wording: Wording): Part[] {
         format.money(total),
         isVoid ? 'plain' : 'large',
       ),
-      !isVoid &&
-        row(
-          format.parts(t('paper.paid_customer'), paid > 0 && walletName),
-          format.money(paid),
-        ),
+      !isVoid && row(paidWithBill(invoice, wording), format.money(paid)),
       !isVoid &&
         party !== null &&
         row(t('paper.leftOnBill'), format.money(left), 'bold'),

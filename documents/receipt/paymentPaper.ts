@@ -1,12 +1,11 @@
 import type {Invoice} from '@domain/invoice';
-import {whoOwes} from '../balanceWords';
-import {beside, framed, gap, NOTHING, stack} from '../layout/blocks';
-import {aside, figure, label} from '../layout/text';
+import {beside, framed, gap, NOTHING} from '../layout/blocks';
+import {aside} from '../layout/text';
 import {pagedHtml, type Paper} from '../pages';
-import {addressee, headline} from '../parts';
+import {addressee, headline, namedBalance} from '../parts';
+import {whoPaid} from '../paymentWords';
 import {pdfName} from '../pdfName';
 import type {Wording} from '../wording';
-import {whoPaid} from './paymentWords';
 
 /** A payment's receipt on A4, for when no printer can be reached. */
 export function paymentPaper(
@@ -42,13 +41,11 @@ export function paymentPaper(
     party &&
       balance &&
       framed(
-        stack(
-          label(t('printing.afterPayment')),
-          figure(format.money(Math.abs(balance.after)), {
-            size: 'heading',
-            bold: true,
-          }),
-          aside(whoOwes({shop, party}, balance.after, wording)),
+        namedBalance(
+          t('printing.afterPayment'),
+          {shop, party},
+          balance.after,
+          wording,
         ),
       ),
   ];

@@ -1,3 +1,4 @@
+import {mediaTypeOf} from '@domain/images';
 import type {Shop} from '@domain/records';
 import type {PhotoFiles} from '@/services/photos';
 
@@ -8,6 +9,5 @@ export async function readLogo(
 ): Promise<string | null> {
   if (!logoUrl) return null;
   const base64 = await files.readBase64(logoUrl).catch(() => null);
-  const type = logoUrl.split('.')[1].replace('jpg', 'jpeg');
-  return base64 ? `data:image/${type};base64,${base64}` : null;
+  return base64 ? `data:${mediaTypeOf(logoUrl)};base64,${base64}` : null;
 }

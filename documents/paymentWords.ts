@@ -1,5 +1,5 @@
 import type {Invoice} from '@domain/invoice';
-import type {Wording} from '../wording';
+import type {Wording} from './wording';
 
 /** "You paid · Cash", as the party reads it. */
 export function whoPaid(
@@ -13,5 +13,16 @@ export function whoPaid(
         : 'paper.payment_supplier',
     ),
     walletName,
+  );
+}
+
+/** The same for what was paid with a bill. */
+export function paidWithBill(
+  {kind, paid, walletName}: Invoice,
+  {t, format}: Wording,
+): string {
+  return format.parts(
+    t(kind === 'sale' ? 'paper.paid_customer' : 'paper.paid_supplier'),
+    paid > 0 && walletName,
   );
 }
