@@ -7,7 +7,7 @@ import {can} from '@domain/permissions';
 import {BooksContext, useBooks, type Books} from './books';
 import {DeadEnd} from './components/Page';
 import {Sidebar} from './components/Sidebar';
-import {entryNamer} from './entries';
+import {entryNamer} from './entryNamer';
 import {useLanguage} from './language';
 import {useRoute} from './route';
 import {sectionsFor} from './sections';

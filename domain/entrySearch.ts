@@ -1,5 +1,6 @@
 import {billNoKey} from './duplicates';
 import {readAmount, type Paisa} from './money';
+import type {Entry} from './records';
 import {searchKey} from './text';
 
 /** One typed word. An entry meets it by holding its text, or by having one of its amounts or bill numbers. */
@@ -39,4 +40,11 @@ export function searchTerms(typed: string): SearchTerm[] {
       billNoKeys: phrases.flatMap(asBillNoKey),
     };
   });
+}
+
+/** The entry's own words, in which a term's text is looked for. */
+export function searchTextOf({billNo, lines, note}: Entry): string {
+  return searchKey(
+    [billNo, ...lines.map(line => line.description), note].join(' '),
+  );
 }

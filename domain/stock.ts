@@ -156,3 +156,10 @@ export function stockLevel(
   if (qty < 0) return 'negative';
   return lowStockAt !== null && qty <= lowStockAt ? 'low' : 'enough';
 }
+
+/** The levels that each of the item list's filters keeps. */
+export const LEVELS_SHOWN: Record<'all' | 'low' | 'negative', StockLevel[]> = {
+  all: ['enough', 'low', 'negative'],
+  low: ['low', 'negative'],
+  negative: ['negative'],
+};

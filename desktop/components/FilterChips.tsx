@@ -7,7 +7,7 @@ import {Chips, type Choice} from './Chips';
 /** The choice that the address names, or undefined for all. */
 export function useFilter<C extends Choice<string>>(
   name: string,
-  choices: C[],
+  choices: readonly C[],
 ): C | undefined {
   const chosen = useRoute(route => route.choices[name]);
   return choices.find(choice => choice.value === chosen);
@@ -15,7 +15,7 @@ export function useFilter<C extends Choice<string>>(
 
 interface Props {
   name: string;
-  choices: Choice<string>[];
+  choices: readonly Choice<string>[];
   /** The words for no filter. */
   all?: string;
 }

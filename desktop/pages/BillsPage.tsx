@@ -10,8 +10,8 @@ import {Page} from '../components/Page';
 import {PeriodBar, usePeriod} from '../components/PeriodBar';
 import {SearchBox, useSearch} from '../components/SearchBox';
 import {Table} from '../components/Table';
-import {searchEntries} from '../entries';
 import {billsListing} from '../listings/entries';
+import {searchEntries} from '../searchEntries';
 
 const PERIODS = [
   'allTime',

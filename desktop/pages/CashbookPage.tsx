@@ -11,9 +11,9 @@ import {Page} from '../components/Page';
 import {PeriodBar, useReportPeriod} from '../components/PeriodBar';
 import {SearchBox, useSearch} from '../components/SearchBox';
 import {Table} from '../components/Table';
-import {searchEntries} from '../entries';
 import {movementsListing} from '../listings/entries';
 import {inPages} from '../listings/paged';
+import {searchEntries} from '../searchEntries';
 
 export function CashbookPage(): ReactNode {
   const books = useBooks();

@@ -2,7 +2,7 @@ import {useMemo, type ReactNode} from 'react';
 
 import {searchItems} from '@domain/itemSearch';
 import {stockIn} from '@domain/reports/fromLedger';
-import {stockLevel} from '@domain/stock';
+import {LEVELS_SHOWN, stockLevel} from '@domain/stock';
 import {useBooks} from '../books';
 import {byName} from '../byName';
 import {ListExports} from '../components/Exports';
@@ -22,7 +22,7 @@ export function ItemsPage(): ReactNode {
       label: t('items.negative'),
       none: t('items.noneNegative'),
     },
-  ];
+  ] as const;
   const only = useFilter('only', levels);
   const items = useMemo(() => {
     const stocks = Object.fromEntries(
@@ -30,8 +30,10 @@ export function ItemsPage(): ReactNode {
     );
     return byName(ledger.items.map(item => ({...item, ...stocks[item.id]})));
   }, [ledger, today]);
-  const shown = searchItems(items, useSearch()).filter(
-    item => !only || stockLevel(item.qty, item.lowStockAt) === only.value,
+  const shown = searchItems(items, useSearch()).filter(item =>
+    LEVELS_SHOWN[only?.value ?? 'all'].includes(
+      stockLevel(item.qty, item.lowStockAt),
+    ),
   );
 
   const title = t('tabs.items');

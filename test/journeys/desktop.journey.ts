@@ -88,6 +88,15 @@ test('a bill is found by its party and an item on it', async ({
   ]);
 });
 
+test('low stock includes what is below zero', async ({computer, show}) => {
+  const shop = await openShop();
+  await shop.addItem('Sugar', 20, 140);
+  await shop.sell([[await shop.addItem('Ghee'), 1, 575]]);
+  await show(shop);
+  await computer.click('Items', 'Low stock');
+  await expect(computer.page.locator('tbody tr')).toHaveText([/Ghee/]);
+});
+
 test("the shop's logo shows", async ({computer, show}) => {
   const shop = await openShop();
   const {api, owner, push} = await show(shop);

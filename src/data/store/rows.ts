@@ -1,6 +1,7 @@
 /** How each kind of record becomes its row. */
 import {billNoKey} from '@domain/duplicates';
 import {partyEffect} from '@domain/entries';
+import {searchTextOf} from '@domain/entrySearch';
 import type {Records, Table} from '@domain/records';
 import {searchKey} from '@domain/text';
 import type {BookTables} from '../tables';
@@ -34,13 +35,7 @@ const COLUMNS: {[T in Table]: (record: Records[T]) => Columns<T>} = {
     total: entry.total,
     paid: entry.paid,
     partyEffect: partyEffect(entry),
-    searchText: searchKey(
-      [
-        entry.billNo,
-        ...entry.lines.map(line => line.description),
-        entry.note,
-      ].join(' '),
-    ),
+    searchText: searchTextOf(entry),
   }),
 };
 

@@ -6,7 +6,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {searchItems} from '@domain/itemSearch';
-import {stockLevel, type StockLevel} from '@domain/stock';
+import {LEVELS_SHOWN, stockLevel} from '@domain/stock';
 import {SearchBox} from '@/components/form/SearchBox';
 import {ItemRow} from '@/components/items/ItemRow';
 import {Blank, NoMatch} from '@/components/ui/Blank';
@@ -21,18 +21,12 @@ import {useRead} from '@/hooks/useRead';
 import {useWords} from '@/hooks/useWords';
 import {StockValueCard} from '../components/StockValueCard';
 
-type Filter = 'all' | 'low' | 'negative';
-
-const LEVELS_SHOWN: Record<Filter, StockLevel[]> = {
-  all: ['enough', 'low', 'negative'],
-  low: ['low', 'negative'],
-  negative: ['negative'],
-};
+type Shown = keyof typeof LEVELS_SHOWN;
 
 export function ItemsScreen(): ReactNode {
   const t = useWords();
   const {navigate} = useNavigation();
-  const [filter, setFilter] = useState<Filter>('all');
+  const [filter, setFilter] = useState<Shown>('all');
   const [typed, setTyped] = useState('');
   const items = useRead(['items'], listItems);
   const shown = useMemo(
@@ -82,7 +76,7 @@ export function ItemsScreen(): ReactNode {
           value={typed}
           onChangeText={setTyped}
         />
-        <Chips<Filter>
+        <Chips<Shown>
           scroll
           label={t('parties.show')}
           choices={[

@@ -1,7 +1,6 @@
 import {groupBy} from '@domain/groupBy';
 import type {Ledger} from '@domain/ledger';
 import type {Entry, NamedEntry} from '@domain/records';
-import {searchKey} from '@domain/text';
 
 function finderOf<R extends {id: string}>(
   records: R[],
@@ -35,37 +34,4 @@ export function entryNamer({
       unit: itemOf(entry.lines[0]?.itemId)?.unit ?? null,
     };
   };
-}
-
-// Ten years of entries are too many to fold afresh at each key press.
-const searchTexts = new WeakMap<Entry, string>();
-
-function searchTextOf(entry: Entry): string {
-  const {billNo, lines, note} = entry;
-  const text =
-    searchTexts.get(entry) ??
-    searchKey([billNo, ...lines.map(line => line.description), note].join(' '));
-  searchTexts.set(entry, text);
-  return text;
-}
-
-/** The entries whose party, number, lines or note hold every word that was typed. */
-export function searchEntries(
-  entries: Entry[],
-  typed: string,
-  {parties}: Ledger,
-): Entry[] {
-  const key = searchKey(typed);
-  if (key === '') return entries;
-  const words = key.split(' ');
-  const names = new Map(
-    parties.map(party => [party.id, searchKey(party.name)]),
-  );
-  return entries.filter(entry =>
-    words.every(
-      word =>
-        names.get(entry.partyId ?? '')?.includes(word) ||
-        searchTextOf(entry).includes(word),
-    ),
-  );
 }
