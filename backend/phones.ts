@@ -1,7 +1,35 @@
+import {randomUUID} from 'node:crypto';
+
 import type {SignedInPhone} from '@domain/members';
 import {revokeDesktops} from './desktopSessions';
-import type {MemberCaller} from './sessions';
+import type {MemberCaller} from './callers';
+import {joinedMemberOfUser, userIdOf} from './members';
+import type {Parts} from './parts';
 import type {Store} from './tables';
+import {hashToken, newToken} from './vault';
+
+/** Signs a number in, and gives the token. Only its hash is stored. */
+export async function startSession(
+  {db, now}: Parts,
+  phone: string,
+  device: string | null,
+): Promise<string> {
+  const token = newToken();
+  const userId = await userIdOf(db, phone, now());
+  await joinedMemberOfUser(db, userId);
+  await db
+    .insertInto('sessions')
+    .values({
+      id: randomUUID(),
+      tokenHash: hashToken(token),
+      userId,
+      device,
+      createdAt: now().toISOString(),
+      lastSeenAt: now().toISOString(),
+    })
+    .execute();
+  return token;
+}
 
 /** The signed-in phones of the caller's shop, the most recently seen first. */
 export async function listPhones(

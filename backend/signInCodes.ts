@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {addMinutes} from 'date-fns';
 import type {Selectable} from 'kysely';
 
 import type {Instant} from '@domain/days';
@@ -14,7 +15,7 @@ const REQUESTS_IN_HOUR = 10;
 type CodeRow = Selectable<ServerTables['signInCodes']>;
 
 function minutesFrom(moment: Date, minutes: number): Instant {
-  return new Date(moment.getTime() + minutes * 60_000).toISOString();
+  return addMinutes(moment, minutes).toISOString();
 }
 
 function isLater(instant: Instant | null, than: Instant): boolean {

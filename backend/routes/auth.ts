@@ -5,9 +5,9 @@ import {LIMITS} from '@domain/limits';
 import {tidyLine} from '@domain/text';
 import {HttpError} from '../errors';
 import type {Parts} from '../parts';
-import {signOutPhones} from '../phones';
+import {signOutPhones, startSession} from '../phones';
 import {realPhone} from '../realPhone';
-import {callerOf, startSession} from '../sessions';
+import {callerOf} from '../callers';
 import {issueCode, redeemCode} from '../signInCodes';
 
 /** Loose, since a carrier puts thousands of phones behind one address. */

@@ -14,7 +14,7 @@ import {
 } from '../desktopSessions';
 import {HttpError} from '../errors';
 import type {Parts} from '../parts';
-import {memberCallerOf, memberOf, mustManageStaff, tokenOf} from '../sessions';
+import {memberCallerOf, memberOf, mustManageStaff, tokenOf} from '../callers';
 import {findStaff} from '../staff';
 import {hashToken} from '../vault';
 

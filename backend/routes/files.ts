@@ -8,7 +8,7 @@ import {HttpError} from '../errors';
 import {hasCode} from '../fileStore';
 import type {Parts} from '../parts';
 import {canSeePhoto, readPhoto, storePhoto} from '../photos';
-import {memberOf, readerOf} from '../sessions';
+import {memberOf, readerOf} from '../callers';
 
 async function uploadOf(
   request: FastifyRequest,

@@ -5,11 +5,11 @@ import {LIMITS} from '@domain/limits';
 import {PERMISSIONS, withNeededPerms} from '@domain/members';
 import {idSchema} from '@domain/schemas';
 import {tidyLine} from '@domain/text';
+import {managerOf, memberOf, mustManageStaff} from '../callers';
 import {HttpError} from '../errors';
 import type {Parts} from '../parts';
 import {listPhones, signOutPhones} from '../phones';
 import {realPhone} from '../realPhone';
-import {memberCallerOf, memberOf, mustManageStaff} from '../sessions';
 import {
   changeMember,
   findStaff,
@@ -41,14 +41,12 @@ export function memberRoutes(app: FastifyInstance, parts: Parts): void {
   const {db} = parts;
 
   app.get('/members', async request => {
-    const caller = await memberOf(parts, request);
-    mustManageStaff(caller);
+    const {member: caller} = await managerOf(parts, request);
     return listStaff(db, caller.shopId);
   });
 
   app.post('/members', async request => {
-    const caller = await memberOf(parts, request);
-    mustManageStaff(caller);
+    const {member: caller} = await managerOf(parts, request);
     const {phone, name = null, perms} = inviteBody.parse(request.body);
     const {shopId} = caller;
     const id = await invite(parts, {
@@ -61,8 +59,7 @@ export function memberRoutes(app: FastifyInstance, parts: Parts): void {
   });
 
   app.patch('/members/:id', async request => {
-    const caller = await memberOf(parts, request);
-    mustManageStaff(caller);
+    const {member: caller} = await managerOf(parts, request);
     const {id} = idParams.parse(request.params);
     const {phone, ...changes} = changeBody.parse(request.body);
     const member = await findStaff(db, caller.shopId, id);
@@ -91,14 +88,12 @@ export function memberRoutes(app: FastifyInstance, parts: Parts): void {
   });
 
   app.get('/phones', async request => {
-    const caller = await memberCallerOf(parts, request);
-    mustManageStaff(caller.member);
+    const caller = await managerOf(parts, request);
     return listPhones(db, caller);
   });
 
   app.delete('/phones/:id', async request => {
-    const caller = await memberCallerOf(parts, request);
-    mustManageStaff(caller.member);
+    const caller = await managerOf(parts, request);
     const {id} = idParams.parse(request.params);
     const phones = await listPhones(db, caller);
     if (!phones.some(phone => phone.id === id))

@@ -18,7 +18,7 @@ import {HttpError} from '../errors';
 import {ledgerReader} from '../ledger';
 import type {Parts} from '../parts';
 import {readShop} from '../records';
-import {readerOf} from '../sessions';
+import {readerOf} from '../callers';
 
 const rangeSchema = z.object({
   from: daySchema.optional(),

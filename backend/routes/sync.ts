@@ -6,7 +6,7 @@ import {LIMITS} from '@domain/limits';
 import type {PullAnswer, PushAnswer} from '@domain/sync';
 import {HttpError} from '../errors';
 import type {Parts} from '../parts';
-import {memberOf, readerOf} from '../sessions';
+import {memberOf, readerOf} from '../callers';
 import {readHead} from '../sync/epoch';
 import {readSince} from '../sync/log';
 import {changesFor} from '../sync/pull';

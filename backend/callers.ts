@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {differenceInMinutes} from 'date-fns';
 import type {FastifyRequest} from 'fastify';
 
@@ -6,9 +5,9 @@ import type {Member} from '@domain/members';
 import {can} from '@domain/permissions';
 import {DESKTOP_TOKEN_PREFIX, findDesktop} from './desktopSessions';
 import {HttpError} from './errors';
-import {joinedMemberOfUser, listMembers, userIdOf} from './members';
+import {joinedMemberOfUser, listMembers} from './members';
 import type {Parts} from './parts';
-import {hashToken, newToken} from './vault';
+import {hashToken} from './vault';
 
 /** The signed-in phone behind a request. */
 export interface Caller {
@@ -26,29 +25,6 @@ const notSignedIn = (): HttpError =>
   new HttpError(401, 'unauthorized', 'Sign in first');
 const removed = (): HttpError =>
   new HttpError(401, 'removed', 'This member was removed from the shop');
-
-/** Signs a number in, and gives the token. Only its hash is stored. */
-export async function startSession(
-  {db, now}: Parts,
-  phone: string,
-  device: string | null,
-): Promise<string> {
-  const token = newToken();
-  const userId = await userIdOf(db, phone, now());
-  await joinedMemberOfUser(db, userId);
-  await db
-    .insertInto('sessions')
-    .values({
-      id: randomUUID(),
-      tokenHash: hashToken(token),
-      userId,
-      device,
-      createdAt: now().toISOString(),
-      lastSeenAt: now().toISOString(),
-    })
-    .execute();
-  return token;
-}
 
 export function tokenOf(request: FastifyRequest): string {
   return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
@@ -148,4 +124,14 @@ export function readerOf(
 export function mustManageStaff(member: Member): void {
   if (!can(member, 'manageStaff'))
     throw new HttpError(403, 'forbidden', 'Only the owner may do this');
+}
+
+/** As `memberCallerOf`, for a route that manages staff. */
+export async function managerOf(
+  parts: Parts,
+  request: FastifyRequest,
+): Promise<MemberCaller> {
+  const caller = await memberCallerOf(parts, request);
+  mustManageStaff(caller.member);
+  return caller;
 }
