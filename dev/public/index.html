@@ -38,6 +38,11 @@
       #root [style*='overflow: hidden'] {
         overflow: clip !important;
       }
+      /* A covered screen keeps its size on a phone. With none, its lists would draw every row. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #panel {
         display: none;
         width: 340px;

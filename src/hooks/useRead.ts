@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -28,26 +29,49 @@ interface ReadOptions {
 
 export const BOOKS_KEY = 'books';
 
-/** Has every screen read the books again. */
+/** Has the screen in front read the books again. The others do when they come to the front. */
 export async function refreshReads(queries: QueryClient): Promise<void> {
   // A first read still under way may have begun before the change, and invalidating alone would keep it.
   await queries.cancelQueries({queryKey: [BOOKS_KEY]});
   await queries.invalidateQueries({queryKey: [BOOKS_KEY]});
 }
 
+/** Has the screen that has just come to the front read whatever changed while it was covered. */
+export function catchUpReads(queries: QueryClient): Promise<void> {
+  return queries.refetchQueries(
+    {queryKey: [BOOKS_KEY], predicate: query => query.isStaleByTime(Infinity)},
+    {cancelRefetch: false},
+  );
+}
+
+interface SharedOptions {
+  queryKey: unknown[];
+  enabled(): boolean;
+  placeholderData?: typeof keepPreviousData;
+}
+
+function useOptions(
+  key: unknown[],
+  {enabled = true, keepPrevious}: ReadOptions = {},
+): SharedOptions {
+  const {memberId} = useBooks();
+  const navigation = useNavigation();
+  return {
+    queryKey: [BOOKS_KEY, memberId, ...key],
+    // Otherwise each save would wait for every tab that was ever opened to read its list again.
+    enabled: () => enabled && navigation.isFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
+}
+
 /** Reads from the books, and again whenever they change. The key names the read and all that it depends on. */
 export function useRead<T>(
   key: unknown[],
   read: (books: Books) => Promise<T>,
-  {enabled, keepPrevious}: ReadOptions = {},
+  options?: ReadOptions,
 ): Reading<T> {
   const books = useBooks();
-  return useQuery({
-    queryKey: [BOOKS_KEY, books.memberId, ...key],
-    queryFn: () => read(books),
-    enabled,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
-  });
+  return useQuery({...useOptions(key, options), queryFn: () => read(books)});
 }
 
 function allRows<Row>({pages}: {pages: Page<Row, unknown>[]}): Row[] {
@@ -58,17 +82,15 @@ function allRows<Row>({pages}: {pages: Page<Row, unknown>[]}): Row[] {
 export function usePagedRead<Row, Cursor>(
   key: unknown[],
   read: (books: Books, cursor?: Cursor) => Promise<Page<Row, Cursor>>,
-  {enabled, keepPrevious}: ReadOptions = {},
+  options?: ReadOptions,
 ): PagedReading<Row> {
   const books = useBooks();
   const {data, error, refetch, fetchNextPage} = useInfiniteQuery({
-    queryKey: [BOOKS_KEY, books.memberId, ...key],
+    ...useOptions(key, options),
     queryFn: ({pageParam}) => read(books, pageParam as Cursor | undefined),
     initialPageParam: undefined as Cursor | undefined,
     getNextPageParam: page => page.next,
     select: allRows<Row>,
-    enabled,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
   // Reading on must not cancel a refresh, or the rows above would keep their old balances.
   return {

@@ -5,12 +5,14 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useQueryClient} from '@tanstack/react-query';
 import type {ComponentType, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {CrashGuard} from '@/components/ui/CrashGuard';
 import {DialogHost} from '@/components/ui/DialogHost';
 import {Layer} from '@/components/ui/Layer';
+import {catchUpReads} from '@/hooks/useRead';
 import {useIsSheetOpen} from '@/hooks/useSheetStack';
 import {useDirection} from '@/hooks/useWords';
 import {useDialog} from '@/store/dialog';
@@ -32,10 +34,14 @@ const THEME: Theme = {
 
 /** A stack of screens that starts on the first, with the sheets and dialogs that open over them. */
 export function RouteStack({routes}: {routes: Routes}): ReactNode {
+  const queries = useQueryClient();
   const isSheetOpen = useIsSheetOpen();
   const isAsking = useDialog(({asked}) => asked.length > 0);
   return (
-    <NavigationContainer theme={THEME} direction={useDirection()}>
+    <NavigationContainer
+      theme={THEME}
+      direction={useDirection()}
+      onStateChange={() => catchUpReads(queries)}>
       {/* A view of its own keeps the dialog, which has a z-index, under the toasts. */}
       <View collapsable={false} className="flex-1">
         <Layer covered={isAsking} className="flex-1">

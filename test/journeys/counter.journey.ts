@@ -46,6 +46,16 @@ test("a recent customer's statement reaches WhatsApp in 2 taps from Home", async
   expect(phone.taps).toBe(2);
 });
 
+test('a list that was covered during a payment shows it on coming back', async ({
+  phone,
+}) => {
+  await serveBilal(phone);
+  await phone.tap("Open Bilal's account");
+  await addDealing(phone, 'got', '100');
+  await phone.tap('Back', 'Parties');
+  await phone.sees('Rs 250 owes you');
+});
+
 test('an empty Home leads to the first customer, sale and statement, and then steps aside', async ({
   phone,
 }) => {

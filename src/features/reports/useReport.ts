@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
 
 import {reportView} from '@documents/reports';
@@ -9,7 +8,7 @@ import {readReport} from '@/data/reports';
 import {useRead, type Reading} from '@/hooks/useRead';
 import {useWording} from '@/hooks/useWording';
 
-/** A report in the app's language. It is read only while its screen shows, so that it never slows a sale. */
+/** A report in the app's language. */
 export function useReport(
   name: ReportName,
   period: Period,
@@ -19,7 +18,6 @@ export function useReport(
     ['report', name, period],
     books => readReport(books, name, period),
     {
-      enabled: useIsFocused(),
       keepPrevious: true,
     },
   );
