@@ -3,7 +3,7 @@ import {addDays, daysBetween, type Day} from './days';
 import {sumOf} from './decimals';
 import {partyEffect} from './entries';
 import type {Paisa} from './money';
-import type {Entry, Party} from './records';
+import type {Entry, Party, PartyType} from './records';
 
 /** The last day of age in each bucket but the oldest: 0–30, 31–60, 61–90, over 90. */
 const BUCKET_ENDS = [30, 60, 90];
@@ -65,22 +65,15 @@ function unpaidOf(balance: Paisa, newestFirst: readonly Posting[]): Posting[] {
   return unpaid.reverse();
 }
 
-/** The part of a balance that the postings within the credit days, and an opening balance as recent, don't account for. */
+/** The part of a balance that the postings within the credit days don't account for. */
 export function pastDueOf(
-  party: Terms,
+  type: PartyType,
   balance: Paisa,
   notYetDue: readonly Pick<Posting, 'amount'>[],
-  day: Day,
 ): Paisa {
-  if (isAdvance(party.type, balance)) return 0;
+  if (isAdvance(type, balance)) return 0;
   const side = Math.sign(balance);
-  const isOpeningDue =
-    party.openingDate === null ||
-    daysBetween(party.openingDate, day) > party.creditDays;
-  const opening = {amount: isOpeningDue ? 0 : openingOn(party, day)};
-  const recent = sumOf([opening, ...notYetDue], ({amount}) =>
-    Math.max(amount * side, 0),
-  );
+  const recent = sumOf(notYetDue, ({amount}) => Math.max(amount * side, 0));
   return balance - side * Math.min(Math.abs(balance), recent);
 }
 
@@ -91,7 +84,8 @@ export function ageBalance(
   postings: readonly Posting[],
   day: Day,
 ): Ageing {
-  const unpaid = unpaidOf(balance, withOpening(party, postings, day).reverse());
+  const newestFirst = withOpening(party, postings, day).reverse();
+  const unpaid = unpaidOf(balance, newestFirst);
   const aged = unpaid.map(({date, amount}) => ({
     age: daysBetween(date, day),
     amount,
@@ -100,10 +94,10 @@ export function ageBalance(
     sumOf(aged, part => (part.age <= days ? part.amount : 0));
   const [to30, to60, to90] = BUCKET_ENDS.map(noOlderThan);
   const earliestNotDue = addDays(day, -party.creditDays);
-  const notYetDue = postings.filter(({date}) => date >= earliestNotDue);
+  const notYetDue = newestFirst.filter(({date}) => date >= earliestNotDue);
   return {
     buckets: [to30, to60 - to30, to90 - to60, balance - to90],
-    pastDue: pastDueOf(party, balance, notYetDue, day),
+    pastDue: pastDueOf(party.type, balance, notYetDue),
     unpaid,
   };
 }

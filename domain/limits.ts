@@ -18,7 +18,7 @@ export const LIMITS = {
   members: 100,
   opsInPush: 500,
   bytesInPush: 4_000_000,
-  changesInPull: 2000,
+  changesInPull: 5000,
   photoBytes: 1_000_000,
   pagesInPdf: 2000,
 } as const;

@@ -13,9 +13,13 @@ import type {Paisa} from '@domain/money';
 import type {Party} from '@domain/records';
 import type {Books} from './books';
 import {noLongerThere} from './records';
-import type {BookTables, Db} from './tables';
+import type {Db} from './tables';
 
-export interface PartySummary extends Omit<BookTables['parties'], 'body'> {
+export interface PartySummary extends Pick<
+  Party,
+  'id' | 'name' | 'phone' | 'type'
+> {
+  nameKey: string;
   balance: Paisa;
   /** Signed as the balance is. */
   pastDue: Paisa;
@@ -33,7 +37,7 @@ const BALANCE = sql<Paisa>`openingBalance + coalesce(partyTotals.amount, 0)`.as(
   'balance',
 );
 
-/** The postings that are still within their party's credit days, by party. */
+/** The entries and opening balances that are still within their party's credit days, by party. */
 async function readPostingsNotYetDue(
   db: Db,
   today: Day,
@@ -44,6 +48,9 @@ async function readPostingsNotYetDue(
     from entries indexed by entriesInBookOrder cross join parties on parties.id = entries.partyId
     where date >= date(${today}, -(select max(creditDays) from parties) || ' days')
       and date >= date(${today}, -creditDays || ' days')
+    union all
+    select id, openingBalance from parties
+    where openingDate <= ${today} and openingDate >= date(${today}, -creditDays || ' days')
   `.execute(db);
   return groupBy(rows, row => row.partyId);
 }
@@ -61,9 +68,7 @@ export function listParties(books: Books): Promise<PartySummary[]> {
         'nameKey',
         'phone',
         'type',
-        'creditDays',
-        'openingBalance',
-        'openingDate',
+
         'deletedAt',
         'lastEntryDate',
         BALANCE,
@@ -75,7 +80,7 @@ export function listParties(books: Books): Promise<PartySummary[]> {
     const shown = rows.filter(row => !isHidden(row, row.balance));
     return shown.map((row, at) =>
       Object.assign(row, {
-        pastDue: pastDueOf(row, row.balance, recent.get(row.id) ?? [], today),
+        pastDue: pastDueOf(row.type, row.balance, recent.get(row.id) ?? []),
         sharesName:
           shown[at - 1]?.nameKey === row.nameKey ||
           shown[at + 1]?.nameKey === row.nameKey,
