@@ -26,10 +26,11 @@ function afterAnyTrade(check) {
 
 describe('after any run of saves, edits and voids', () => {
   test("the list's balances and past-due amounts equal a replay from nothing", () =>
-    afterAnyTrade(async ({books}, entries) => {
-      for (const party of await listParties(books)) {
+    afterAnyTrade(async ({books, parties}, entries) => {
+      const listed = await listParties(books);
+      for (const party of parties) {
         const theirs = entries.filter(entry => entry.partyId === party.id);
-        expect(party).toMatchObject({
+        expect(listed.find(({id}) => id === party.id)).toMatchObject({
           balance: balanceOn(party, theirs, books.today()),
           pastDue: ageingOn(party, theirs, books.today()).pastDue,
         });
