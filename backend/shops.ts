@@ -11,10 +11,9 @@ import {alreadyInShop} from './staff';
 export async function createShop(
   {db, vault, now}: Parts,
   userId: string,
-  details: Unsaved<Shop>,
+  {ownerId = randomUUID(), ...details}: Unsaved<Shop> & {ownerId?: string},
 ): Promise<void> {
   const createdAt = now().toISOString();
-  const ownerId = randomUUID();
   const shop: Shop = {
     ...details,
     updatedAt: createdAt,

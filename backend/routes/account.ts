@@ -2,13 +2,16 @@ import type {FastifyInstance} from 'fastify';
 
 import type {DesktopMe} from '@domain/desktopSessions';
 import type {Me, Member} from '@domain/members';
-import {shopSchema} from '@domain/schemas';
+import {idSchema, shopSchema} from '@domain/schemas';
 import {billLetterOf} from '../billLetters';
 import {listMembers} from '../members';
 import type {Parts} from '../parts';
 import {readShop} from '../records';
 import {callerOf, isFromDesktop, readerOf, type Caller} from '../callers';
 import {createShop} from '../shops';
+
+/** `ownerId` is for a shop that a restore has lost, whose records already name their owner. */
+const shopBody = shopSchema.extend({ownerId: idSchema.optional()});
 
 async function describeMember(
   parts: Parts,
@@ -50,7 +53,7 @@ export function accountRoutes(app: FastifyInstance, parts: Parts): void {
 
   app.post('/shops', async request => {
     const caller = await callerOf(parts, request);
-    const shop = shopSchema.parse(request.body);
+    const shop = shopBody.parse(request.body);
     const isRetry = caller.member?.shopId === shop.id;
     if (!isRetry) await createShop(parts, caller.userId, shop);
     return describeCaller(parts, await callerOf(parts, request));

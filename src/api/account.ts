@@ -30,7 +30,10 @@ export function fetchMe(api: Api): Promise<Me> {
   return answerOf(api.get<Me>('/me'), meShape);
 }
 
-export function createShop(api: Api, shop: Unsaved<Shop>): Promise<Me> {
+export function createShop(
+  api: Api,
+  shop: Unsaved<Shop> & {ownerId?: string},
+): Promise<Me> {
   return answerOf(api.post<Me>('/shops', shop), meShape);
 }
 

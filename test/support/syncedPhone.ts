@@ -150,3 +150,7 @@ export async function entryVersionsOn(client) {
   }
   return versions;
 }
+
+/** Their totals, in rupees. */
+export const totalsOn = async phone =>
+  (await entryVersionsOn(phone.client)).map(({record}) => record.total / 100);

@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState, type ReactNode} from 'react';
 
+import {signIn, useSession} from '@/store/session';
 import {unbrokenPhone} from '@domain/phone';
 import type {MessageKey} from '@i18n/messages';
 import {messageFor, Refusal} from '@i18n/refusal';
@@ -14,8 +15,8 @@ import {useServices} from '@/hooks/useServices';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import type {ScreenProps} from '@/navigation/routes';
-import {signIn} from '@/store/session';
 import {CODE_LENGTH, CodeBoxes} from '../components/CodeBoxes';
+import {reopenLostShop} from '../reopenLostShop';
 
 const SECONDS_BEFORE_RESEND = 30;
 
@@ -44,7 +45,13 @@ export function CodeScreen({route}: ScreenProps<'Code'>): ReactNode {
   const verifying = useTask(async (typed: string) => {
     if (typed.length < CODE_LENGTH) throw new Refusal('auth.codeShort');
     token.current ??= await verifyCode(api, phone, typed, services.deviceName);
-    const me = await fetchMe(createApi(services.serverUrl, token.current));
+    const signedIn = createApi(services.serverUrl, token.current);
+    const me = await reopenLostShop(
+      signedIn,
+      services,
+      await fetchMe(signedIn),
+      useSession.getState().parked,
+    );
     await signIn(services.token, token.current, me);
   }, showError);
 
