@@ -90,15 +90,16 @@ test('what was let go is told apart from what was paid', async () => {
   );
 });
 
-test("a payment's reference is printed, and its private note is not", async () => {
+test("a payment's reference is printed", async () => {
   const [shop, ali] = await shopWith('Ali');
-  await shop.got(ali, 100, shop.cash, {
-    reference: 'CHQ 4471',
-    note: 'slow payer',
-  });
-  const words = await printed(shop, ali);
-  expect(words).toContain('Reference CHQ 4471');
-  expect(words).not.toContain('slow payer');
+  await shop.got(ali, 100, shop.cash, {reference: 'CHQ 4471'});
+  expect(await printed(shop, ali)).toContain('Reference CHQ 4471');
+});
+
+test('a private note is not printed', async () => {
+  const [shop, ali] = await shopWith('Ali');
+  await shop.got(ali, 100, shop.cash, {note: 'slow payer'});
+  expect(await printed(shop, ali)).not.toContain('slow payer');
 });
 
 test("0.35 at 128.50 is printed as 44.98, with the bill's discount under it", async () => {
@@ -129,14 +130,23 @@ test('for a bill of 1,000 with 400 paid, the message says 600 as the page does',
   ]);
 });
 
-test('names with markup in them are printed as typed, in a file with a valid name', async () => {
-  const [shop, party] = await shopWith('R/K "Stores"');
-  await changeShop(shop, {name: 'A & B <Sons>'});
-  const paper = paperOf(await statementFor(shop, party));
-  expect(wordsOf(paper)).toContain(
-    'A & B <Sons> · +92 300 1234567 · Statement for R/K "Stores"',
-  );
-  expect(paper.name).toBe('A-B-Sons_R-K-Stores_2026-12-01-to-2026-12-31.pdf');
+describe('names with markup in them', () => {
+  let paper;
+  beforeAll(async () => {
+    const [shop, party] = await shopWith('R/K "Stores"');
+    await changeShop(shop, {name: 'A & B <Sons>'});
+    paper = paperOf(await statementFor(shop, party));
+  });
+
+  test('are printed as typed', () => {
+    expect(wordsOf(paper)).toContain(
+      'A & B <Sons> · +92 300 1234567 · Statement for R/K "Stores"',
+    );
+  });
+
+  test('give the file a valid name', () => {
+    expect(paper.name).toBe('A-B-Sons_R-K-Stores_2026-12-01-to-2026-12-31.pdf');
+  });
 });
 
 test("the longest Bengali names still fit in a file's name", async () => {

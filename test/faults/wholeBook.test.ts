@@ -1,7 +1,4 @@
 /** `BOOK_ENTRIES=100000` runs these on a book of ten years. */
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 
 import {connectPostgres} from '@backend/postgres';
 import {makeBook} from '@dev/bench/makeBook';
@@ -12,6 +9,7 @@ import {startDevServer} from '@dev/server/devServer';
 import {memoryFiles} from '@dev/server/memoryFiles';
 import {copyAsFormat1} from '@test/support/format1';
 import {newNumber} from '@test/support/numbers';
+import {scratchFolder} from '@test/support/scratchFolder';
 import {clientOf, shopDetails} from '@test/support/server';
 import {rs} from '@test/support/shop';
 import {proxyTo} from '@test/support/tcpProxy';
@@ -20,7 +18,7 @@ const ENTRIES = Number(process.env.BOOK_ENTRIES ?? 1200);
 const SMALL_HEAP = ['--max-old-space-size=96'];
 jest.setTimeout(120_000 + ENTRIES * 5);
 
-const folder = mkdtempSync(join(tmpdir(), 'jamabaki-'));
+const folder = scratchFolder();
 let isStorageFull = false;
 let database, proxy, server, owner, book, original;
 
@@ -69,7 +67,6 @@ afterAll(async () => {
   await server.close();
   proxy.close();
   await database.drop();
-  rmSync(folder, {recursive: true});
 });
 
 test('an app that is killed half-way through a save opens with its books as they were', async () => {

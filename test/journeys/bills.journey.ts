@@ -71,16 +71,19 @@ test("change put on a customer's account lowers what they owed", async ({
   await phone.sees('Bilal owes you Rs 2,800');
 });
 
-test('a half-written bill survives a restart, and is not offered again once saved', async ({
-  phone,
-}) => {
+test('a half-written bill survives a restart', async ({phone}) => {
   await startBill(phone, 'sale', {lines: [ROPE]});
   await phone.tap('Back', 'New sale');
   await phone.sees('You left this bill unfinished.');
   await phone.restart();
   await phone.tap('New sale');
   await phone.sees('Rope', 'Total Rs 300');
-  await saveBill(phone);
+});
+
+test('the bill after a saved one starts empty, with the next number', async ({
+  phone,
+}) => {
+  await writeBill(phone, 'sale', {lines: [ROPE]});
   await phone.tap('New sale');
   await phone.sees('Bill A-102', 'Total Rs 0');
 });

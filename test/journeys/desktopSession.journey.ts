@@ -16,14 +16,19 @@ async function linkAsClerk(server, computer, perms) {
   return {...served, shop, clerk};
 }
 
-test('a phone links the page from a picture of it, shows a sale there, and revokes it', async ({
-  phone,
-  computer,
-}) => {
+/** The phone scans a picture of the page, and stays on Link desktop. */
+async function linkByScanning(phone, computer) {
   await computer.code();
   await openLinkDesktop(phone);
   await linkComputer(phone, await computer.page.screenshot());
   await computer.sees('Noor General Store', 'Cash in today Rs 0');
+}
+
+test('a sale on the phone shows on the page that it linked', async ({
+  phone,
+  computer,
+}) => {
+  await linkByScanning(phone, computer);
 
   await phone.tap('Back', 'Home');
   await walkInSale(phone, '250');
@@ -31,8 +36,13 @@ test('a phone links the page from a picture of it, shows a sale there, and revok
     'Cash in today Rs 250',
     'Walk-in sale Bill A-101 · Cash Rs 250',
   );
+});
 
-  await openLinkDesktop(phone);
+test('Revoke on the phone takes the books off the page', async ({
+  phone,
+  computer,
+}) => {
+  await linkByScanning(phone, computer);
   await phone.tap('Revoke');
   await phone.sees('Revoke this computer?');
   await phone.tap('Revoke');

@@ -11,7 +11,7 @@ const sell = (phone, ...names) =>
     lines: names.map(text => ({text, qty: '2', price: '150'})),
   });
 
-test('the first Print leads through the settings, and bills then print on either roll', async ({
+test('the first Print leads through the settings, and then prints the bill', async ({
   phone,
 }) => {
   await sell(phone, 'Rope');
@@ -22,7 +22,12 @@ test('the first Print leads through the settings, and bills then print on either
   );
 
   await phone.sees('History');
-  await phone.tap('Back', 'More', 'Printer', '80 mm', 'Save');
+});
+
+test('the chosen roll is remembered after a restart', async ({phone}) => {
+  await phone.tap('More', 'Printer');
+  await fillWifiPrinter(phone, 80);
+  await phone.tap('Save');
   await phone.sees('Saved');
   await phone.restart();
   await sell(phone, 'Rope');

@@ -18,15 +18,20 @@ test("acceptance 8: with WhatsApp absent, the share sheet opens with a PDF that 
   });
 });
 
-test("one tap takes the statement to the party's chat, and Party detail remembers it", async ({
-  phone,
-}) => {
+test("one tap takes the statement to the party's chat", async ({phone}) => {
   await addParty(phone, BILAL);
   await phone.tap('Share to WhatsApp');
   expect(await sharedPdf(phone)).toMatchObject({
     to: 'WhatsApp to +923012345678',
     name: expect.stringMatching(/^Noor-General-Store_Bilal_.*\.pdf$/),
   });
+});
+
+test('Party detail remembers the last statement that was shared', async ({
+  phone,
+}) => {
+  await addParty(phone, BILAL);
+  await phone.tap('Share to WhatsApp');
   await phone.sees('Statement last shared · Today · Rs 700');
 });
 

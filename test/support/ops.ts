@@ -122,6 +122,8 @@ export async function stockedShop(server) {
 
 export const push = (client, ...ops) => client.post('/sync/push', {ops});
 
+export const lastResult = answer => answer.body.results.at(-1);
+
 export const pull = async (client, since = 0) =>
   (await client.get(`/sync/pull?since=${since}`)).body;
 

@@ -1,5 +1,6 @@
 import axios from 'axios';
 
+import {amend, save} from '@/data/save';
 import {nodeServices} from '@dev/localBooks';
 import {memoryPhotos} from '@dev/nodeSync';
 import {OWNER_PERMS} from '@domain/members';
@@ -8,7 +9,6 @@ import {createApi} from '@/api/client';
 import {newAttachment} from '@/data/attachments';
 import {openBooks} from '@/data/books';
 import {listItems} from '@/data/items';
-import {save} from '@/data/save';
 import {listRefused} from '@/data/sync/refused';
 import {Sync} from '@/data/sync/Sync';
 import {listWallets} from '@/data/wallets';
@@ -89,6 +89,14 @@ export async function attachPhoto(
     newAttachment(books, {entryId: entry.id, storagePath, kind: 'voucher'}),
   );
   return storagePath;
+}
+
+/** Gives the logo's storage path. */
+export async function addLogo({books, photos}, logo) {
+  const logoUrl = `${books.newId()}.png`;
+  photos.set(logoUrl, logo);
+  await amend(books, 'shops', books.shopId, {logoUrl});
+  return logoUrl;
 }
 
 export async function syncAll(...phones) {

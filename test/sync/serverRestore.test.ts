@@ -13,6 +13,7 @@ import {dumpOf, loadDump} from '@test/support/dump';
 import {logoPng} from '@test/support/logoPng';
 import {newNumber} from '@test/support/numbers';
 import {download, pull} from '@test/support/ops';
+import {scratchFolder} from '@test/support/scratchFolder';
 import {serverAsProcess} from '@test/support/serverProcess';
 import {
   attachPhoto,
@@ -150,9 +151,10 @@ describe('after the database is restored from a dump', () => {
 });
 
 describe("an owner who signs in to no shop, on a phone that holds their shop's books", () => {
+  const folder = scratchFolder();
   let file, owner;
   beforeEach(() => {
-    file = newFileIn(server.settings.FILES_DIR);
+    file = newFileIn(folder);
   });
 
   async function openShopAndTrade() {
