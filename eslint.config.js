@@ -1,173 +1,14 @@
-const {readdirSync} = require('node:fs');
 const js = require('@eslint/js');
 const imports = require('eslint-plugin-import');
 const reactHooks = require('eslint-plugin-react-hooks');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
+const {BORDERS, PHONE_ONLY} = require('./dev/lint/borders');
 const noLeakedText = require('./dev/lint/noLeakedText');
+const phoneRules = require('./dev/lint/phoneRules');
 
 const TESTS = ['**/*.test.ts', 'test/**'];
-
-/** Libraries that can't run without a phone. */
-const PHONE_ONLY = [
-  'expo',
-  'expo-*',
-  '@bam.tech/*',
-  '@react-native-community/*',
-  'react-native-ble-manager',
-  'react-native-bluetooth-classic',
-  'react-native-config',
-  'react-native-contacts',
-  'react-native-html-to-pdf',
-  'react-native-image-picker',
-  'react-native-keychain',
-  'react-native-localize',
-  'react-native-share',
-  'react-native-tcp-socket',
-  'react-native-thermal-receipt-printer',
-  'react-native-view-shot',
-  'react-native-vision-camera*',
-];
-
-/** Who may not import whom. */
-const BORDERS = [
-  {
-    target: './domain',
-    from: ['./documents'],
-    message: 'The rules know nothing of how they are shown.',
-  },
-  {
-    target: ['./domain', './documents', './i18n'],
-    from: ['./src', './backend', './desktop'],
-    message: 'Shared code knows no platform.',
-  },
-  {
-    target: ['./backend', './desktop'],
-    from: './src',
-    message: "Only the phone imports the phone's code.",
-  },
-  {
-    target: ['./src', './App.tsx', './desktop'],
-    from: './backend',
-    message: 'The server is reached over HTTP.',
-  },
-  {
-    target: [
-      './index.js',
-      './App.tsx',
-      './src',
-      './domain',
-      './documents',
-      './i18n',
-      './backend',
-      './desktop',
-    ],
-    from: ['./dev', './test'],
-    message: 'Nothing that ships imports dev/ or test/.',
-  },
-  {
-    target: ['./App.tsx', './dev', './src/!(native)/**'],
-    from: './src/native',
-    message: 'Only index.js imports src/native/.',
-  },
-  ...readdirSync(`${__dirname}/src/features`).map(feature => ({
-    target: `./src/features/${feature}`,
-    from: './src/features',
-    except: [`./${feature}`],
-    message: 'A feature reaches another by navigation.',
-  })),
-  {
-    target: './src/!(features|navigation)/**',
-    from: './src/features',
-    message: 'Shared code imports no feature.',
-  },
-];
-
-/** Beyond the language's own, the globals that a phone is known to have. */
-const ON_A_PHONE = [
-  'AbortController',
-  'AbortSignal',
-  'Blob',
-  'FormData',
-  'TextDecoder',
-  'TextEncoder',
-  'URL',
-  'URLSearchParams',
-  'atob',
-  'btoa',
-  'cancelAnimationFrame',
-  'clearInterval',
-  'clearTimeout',
-  'console',
-  'queueMicrotask',
-  'requestAnimationFrame',
-  'setInterval',
-  'setTimeout',
-  'structuredClone',
-];
-
-/** What Node or Chromium has, so that tests would pass, but Hermes and React Native lack. */
-const NOT_ON_A_PHONE = {
-  globals: [
-    'Atomics',
-    'FinalizationRegistry',
-    'Iterator',
-    'SharedArrayBuffer',
-    ...Object.keys({...globals.browser, ...globals.node}).filter(
-      name => !ON_A_PHONE.includes(name),
-    ),
-  ],
-  methods: [
-    'toSorted',
-    'isWellFormed',
-    'toWellFormed',
-    'isSubsetOf',
-    'isSupersetOf',
-    'symmetricDifference',
-  ],
-  statics: [
-    'Array.fromAsync',
-    'Intl.DisplayNames',
-    'Intl.ListFormat',
-    'Intl.Locale',
-    'Intl.RelativeTimeFormat',
-    'Intl.Segmenter',
-    'Intl.supportedValuesOf',
-    'Map.groupBy',
-    'Object.groupBy',
-    'Promise.withResolvers',
-  ],
-};
-
-/** On Android each call makes a new formatter in Java, and its answer differs from phone to phone. */
-const BY_LOCALE = [
-  'localeCompare',
-  'toLocaleDateString',
-  'toLocaleString',
-  'toLocaleTimeString',
-].map(property => ({property, message: 'Use i18n/format.ts or compareText.'}));
-
-const UNSTYLED_RULE = {
-  selector:
-    'JSXOpeningElement:matches([name.object.name="Animated"], [name.name=/^(BottomSheet.*|FlashList|GestureHandlerRootView|Modal|Svg)$/]) > JSXAttribute[name.name=/[cC]lassName$/]',
-  message: 'NativeWind does not wrap this component. Give it a style.',
-};
-
-/** Styles that only a browser honours, or that don't turn round in Urdu. */
-const STYLE_RULES = [
-  [
-    '(grid|block|inline|inline-.+|fixed|sticky|truncate|(hover|focus):.+|(space|divide|whitespace|cursor)-.+)',
-    'Only a browser honours this class.',
-  ],
-  [
-    '-?(([mp][lr]|left|right|border-[lrse]|rounded-[tb]?[lr])(-.+)?|text-(left|right))',
-    'This class does not turn round in Urdu on a phone.',
-  ],
-].map(([classes, message]) => ({
-  selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=/(^| )${classes}( |$)/], TemplateElement[value.raw=/(^| )${classes}( |$)/])`,
-  message,
-}));
 
 module.exports = typescript.config(
   {ignores: ['android', 'ios', 'dev/dist', '**/.expo']},
@@ -257,18 +98,7 @@ module.exports = typescript.config(
   {
     files: ['App.tsx', 'src/**', 'domain/**', 'documents/**', 'i18n/**'],
     ignores: TESTS,
-    rules: {
-      'no-restricted-globals': ['error', ...NOT_ON_A_PHONE.globals],
-      'no-restricted-properties': [
-        'error',
-        ...BY_LOCALE,
-        ...NOT_ON_A_PHONE.methods.map(property => ({property})),
-        ...NOT_ON_A_PHONE.statics
-          .map(name => name.split('.'))
-          .map(([object, property]) => ({object, property})),
-      ],
-      'no-restricted-syntax': ['error', ...STYLE_RULES, UNSTYLED_RULE],
-    },
+    rules: phoneRules,
   },
   {
     files: ['App.tsx', 'src/**/*.tsx'],
