@@ -6,8 +6,10 @@ module.exports = {
       {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
     ],
   },
-  // n2words comes only as ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!n2words/)'],
+  // These come only as ES modules.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(n2words|p-limit|p-timeout|yocto-queue)/)',
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(backend|dev|documents|domain|i18n|test)/(.*)$': '<rootDir>/$1/$2',

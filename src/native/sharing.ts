@@ -1,8 +1,13 @@
-import {Directory, File, Paths} from 'expo-file-system';
+import {File} from 'expo-file-system';
 import {Linking, Platform} from 'react-native';
 import Share, {Social, type ShareSingleOptions} from 'react-native-share';
 
-import type {PhotoToShare, Sharing} from '@/services/documents';
+import {
+  SHARED_FILES_KEPT_MS,
+  type PhotoToShare,
+  type Sharing,
+} from '@/services/documents';
+import {clearSharedBefore, newSharedFolder} from './sharedCache';
 
 const PDF_TYPE = 'application/pdf';
 
@@ -19,16 +24,12 @@ function whatsAppNumber(phone: string): string {
   return phone.replace(/\D/g, '');
 }
 
-/** Another app may read a file long after it was handed over, once there is a signal. */
-const COPIES_KEPT_MS = 24 * 60 * 60 * 1000;
-
-/** Android shares files only from the cache. Each batch has a folder named for the moment it was made. */
 async function copyToCache(photos: PhotoToShare[]): Promise<string[]> {
-  const batches = new Directory(Paths.cache, 'shared-photos');
-  const batch = new Directory(batches, String(Date.now()));
-  batch.create({intermediates: true});
-  for (const earlier of batches.list())
-    if (Date.now() - Number(earlier.name) > COPIES_KEPT_MS) earlier.delete();
+  clearSharedBefore(
+    'shared-photos',
+    new Date(Date.now() - SHARED_FILES_KEPT_MS),
+  );
+  const batch = newSharedFolder('shared-photos');
 
   return Promise.all(
     photos.map(async ({uri, name}) => {

@@ -1,3 +1,6 @@
+/** WhatsApp may read a file long after it was handed over, once there is a signal. */
+export const SHARED_FILES_KEPT_MS = 24 * 60 * 60 * 1000;
+
 export interface PdfFile {
   uri: string;
   /** With its ".pdf". */

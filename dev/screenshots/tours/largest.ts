@@ -1,21 +1,20 @@
 import {addParty} from '../../driver/parties';
 import {LOGINS} from '../../logins';
+import {LARGEST_AMOUNT, LONGEST_NAME} from '../../sample/extremes';
 import type {Tour} from '../tour';
 
 const SHOP =
   'Haji Muhammad Abdul Rehman and Sons General Store and Wholesale Merchants Lahore';
-const CUSTOMER =
-  'Chaudhry Muhammad Akram Gujjar Dairy Farm and Milk Shop near the Railway Station';
 
 /** A shop and a customer with the longest names, and the largest debt between them. */
 export const tour: Tour = async ({phone, t, draw}) => {
   await phone.signIn(LOGINS.newNumber.phone);
-  await phone.setUpShop(SHOP, '999,999,999.00');
+  await phone.setUpShop(SHOP, LARGEST_AMOUNT);
   await phone.tap(t('home.nonePastDue'));
   await draw('statement-round-empty');
   await phone.tap(t('common.back'));
   await addParty(phone, {
-    name: CUSTOMER,
+    name: LONGEST_NAME,
     phone: '+923012345678',
     opening: '999,999,998.99',
     since: '2025-01-01',

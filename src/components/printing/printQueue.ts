@@ -1,3 +1,6 @@
+import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
+
 import {Refusal} from '@i18n/refusal';
 import type {Printer} from '@/data/printer';
 import type {Connection, Printers, TransportName} from '@/services/printers';
@@ -31,7 +34,7 @@ const PACE = {
   usb: {piece: 4096, restMs: 0, lastRestMs: 0},
 };
 
-let lastInLine: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 function rest(ms: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, ms));
@@ -43,11 +46,8 @@ function within(
   step: Promise<void>,
   trouble: Trouble,
 ): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const fail = (cause?: unknown): void =>
-      reject(new PrintFailure(trouble, cause));
-    const timer = setTimeout(fail, ms);
-    step.then(resolve, fail).finally(() => clearTimeout(timer));
+  return pTimeout(step, {milliseconds: ms}).catch(cause => {
+    throw new PrintFailure(trouble, cause);
   });
 }
 
@@ -112,7 +112,5 @@ export function sendJob(
     await within(patienceMs, connection.close(), 'lost');
   }
 
-  const sent = lastInLine.then(send);
-  lastInLine = sent.catch(() => {});
-  return sent;
+  return oneAtATime(send);
 }

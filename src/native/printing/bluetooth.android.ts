@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import {PermissionsAndroid, Platform, type Permission} from 'react-native';
 import Classic from 'react-native-bluetooth-classic';
 
@@ -63,10 +64,11 @@ export const bluetooth: Bluetooth = {
     search ??= Classic.startDiscovery().finally(() => {
       search = undefined;
     });
-    const givenUp = new Promise<Device[]>(resolve =>
-      setTimeout(() => resolve([]), LONGEST_SEARCH_MS),
-    );
-    return (await Promise.race([search, givenUp])).map(deviceOf);
+    const found = await pTimeout(search, {
+      milliseconds: LONGEST_SEARCH_MS,
+      fallback: () => [],
+    });
+    return found.map(deviceOf);
   },
 
   async pair(address) {
