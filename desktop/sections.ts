@@ -7,7 +7,7 @@ import type {IconName} from './components/Icon';
 import {BillsPage} from './pages/BillsPage';
 import {CashbookPage} from './pages/CashbookPage';
 import {EntryPage} from './pages/EntryPage';
-import {ItemPage} from './pages/ItemPage';
+import {ItemStockPage} from './pages/ItemStockPage';
 import {ItemsPage} from './pages/ItemsPage';
 import {OverviewPage} from './pages/OverviewPage';
 import {PartiesPage} from './pages/PartiesPage';
@@ -38,7 +38,7 @@ const SECTIONS: Section[] = [
     label: 'tabs.items',
     needs: 'seeStock',
     Whole: ItemsPage,
-    One: ItemPage,
+    One: ItemStockPage,
   },
   {
     name: 'cashbook',

@@ -8,10 +8,10 @@ function slug(text: string): string {
 }
 
 /** "Noor-General-Store_Bilal_2026-12-01-to-2026-12-31", valid on any phone whatever was typed. */
-export function fileStem(...parts: [string, string, string]): string {
+export function safeFileName(...parts: [string, string, string]): string {
   return parts.map(slug).filter(Boolean).join('_');
 }
 
 export function pdfName(shop: string, subject: string, when: string): string {
-  return `${fileStem(shop, subject, when)}.pdf`;
+  return `${safeFileName(shop, subject, when)}.pdf`;
 }

@@ -1,5 +1,5 @@
 import {isAdvance, openingOn, type Opening} from './balances';
-import {addDays, daysBetween, type Day} from './days';
+import {addDays, daysFromTo, type Day} from './days';
 import {sumOf} from './decimals';
 import {partyEffect} from './entries';
 import type {Paisa} from './money';
@@ -87,7 +87,7 @@ export function ageBalance(
   const newestFirst = withOpening(party, postings, day).reverse();
   const unpaid = unpaidOf(balance, newestFirst);
   const aged = unpaid.map(({date, amount}) => ({
-    age: daysBetween(date, day),
+    age: daysFromTo(date, day),
     amount,
   }));
   const noOlderThan = (days: number): Paisa =>

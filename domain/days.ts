@@ -59,7 +59,7 @@ export function timeAt(moment: Instant, timeZone: string): string {
   return shownOn('clock', moment, timeZone).toLowerCase();
 }
 
-export function daysBetween(earlier: Day, later: Day): number {
+export function daysFromTo(earlier: Day, later: Day): number {
   return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
 }
 

@@ -1,4 +1,4 @@
-import {daysBetween} from './days';
+import {daysFromTo} from './days';
 import type {Entry} from './records';
 import {searchKey} from './text';
 
@@ -33,6 +33,6 @@ export function duplicateReason(
   const key = billNoKey(entry.billNo);
   if (key !== null && key === billNoKey(earlier.billNo)) return 'sameNumber';
   const near =
-    Math.abs(daysBetween(earlier.date, entry.date)) <= DUPLICATE_WINDOW_DAYS;
+    Math.abs(daysFromTo(earlier.date, entry.date)) <= DUPLICATE_WINDOW_DAYS;
   return near && earlier.total === entry.total ? 'sameAmount' : null;
 }

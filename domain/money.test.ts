@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {amountField} from './fields';
 import {LIMITS} from './limits';
-import {formatMoney, readAmount} from './money';
+import {moneyText, readAmount} from './money';
 
 test.each([
   ['250', 250_00],
@@ -49,7 +49,7 @@ test.each([
   [100000_05, 'BDT', '৳1,00,000.05'],
   [-250_00, 'PKR', '−Rs\u00a0250'],
 ])('%i paisa in %s shows as %s', (paisa, currency, shown) => {
-  expect(formatMoney(paisa, currency)).toBe(shown);
+  expect(moneyText(paisa, currency)).toBe(shown);
 });
 
 test('any amount that the app shows reads back as itself', () => {
@@ -58,7 +58,7 @@ test('any amount that the app shows reads back as itself', () => {
       fc.integer({min: 0, max: LIMITS.amount}),
       fc.constantFrom('PKR', 'INR', 'BDT'),
       (paisa, currency) => {
-        expect(readAmount(formatMoney(paisa, currency))).toEqual({
+        expect(readAmount(moneyText(paisa, currency))).toEqual({
           value: paisa,
         });
       },

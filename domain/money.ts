@@ -43,7 +43,7 @@ export function plainAmount(amount: Paisa): string {
 }
 
 /** "1,250.50". Intl is not used, because its grouping differs from phone to phone. */
-export function formatAmount(amount: Paisa, currency: string): string {
+export function groupedAmount(amount: Paisa, currency: string): string {
   const [rupees, paisa] = plainAmount(Math.abs(amount)).split('.');
   const gaps = GROUPED_BY_LAKH.includes(currency)
     ? /\B(?=(\d{2})*\d{3}$)/g
@@ -52,8 +52,8 @@ export function formatAmount(amount: Paisa, currency: string): string {
 }
 
 /** "Rs 1,250.50" or "₹1,250.50". A no-break space keeps the symbol with its figure. */
-export function formatMoney(amount: Paisa, currency: string): string {
+export function moneyText(amount: Paisa, currency: string): string {
   const symbol = currencySymbol(currency);
   const gap = symbol.length > 1 ? '\u00A0' : '';
-  return `${amount < 0 ? '−' : ''}${symbol}${gap}${formatAmount(Math.abs(amount), currency)}`;
+  return `${amount < 0 ? '−' : ''}${symbol}${gap}${groupedAmount(Math.abs(amount), currency)}`;
 }

@@ -38,7 +38,7 @@ export const e164Schema = z
 
 const name = z.string().trim().min(1).max(LIMITS.name);
 const amount = z.int().min(0).max(LIMITS.amount);
-const signedAmount = z.int().min(-LIMITS.amount).max(LIMITS.amount);
+const amountEitherWay = z.int().min(-LIMITS.amount).max(LIMITS.amount);
 const quantity = z.int().min(0).max(LIMITS.quantity);
 /** A plain file name, so that no record can point outside the photos' folder. */
 export const storagePathSchema = z
@@ -64,7 +64,7 @@ const partySchema = z
     phone: orNull(e164Schema),
     type: z.enum(PARTY_TYPES),
     creditDays: z.int().min(0).max(LIMITS.creditDays),
-    openingBalance: signedAmount,
+    openingBalance: amountEitherWay,
     openingDate: orNull(daySchema),
     language: orNull(z.enum(LANGUAGES)),
     deletedAt: orNull(instantSchema),
@@ -88,7 +88,7 @@ const walletSchema = z.object({
   id: idSchema,
   name,
   kind: z.enum(WALLET_KINDS),
-  openingBalance: signedAmount,
+  openingBalance: amountEitherWay,
   payTo: orNull(z.string().max(LIMITS.payTo)),
 });
 

@@ -6,7 +6,7 @@ import {
 } from './accountRows';
 import {ageingOn, dueDay} from './ageing';
 import {balanceOn} from './balances';
-import {addDays, daysBetween, type Day, type Period} from './days';
+import {addDays, daysFromTo, type Day, type Period} from './days';
 import {sumOf} from './decimals';
 import {howToPay, type HowToPay} from './howToPay';
 import type {Paisa} from './money';
@@ -68,7 +68,7 @@ function debtOn(
       const left = leftOf.get(row.entryId);
       if (!left) return [];
       const due = dueDay(party, row.date);
-      return {row, left, due, daysLate: Math.max(daysBetween(due, day), 0)};
+      return {row, left, due, daysLate: Math.max(daysFromTo(due, day), 0)};
     }),
   };
 }

@@ -1,5 +1,5 @@
 /** The month-end round: a statement to everyone who owes. */
-import {daysBetween, type Day} from './days';
+import {daysFromTo, type Day} from './days';
 import type {Paisa} from './money';
 
 /** A statement that this phone handed to WhatsApp or the share sheet. */
@@ -28,6 +28,6 @@ export function hasHadTurn(
   today: Day,
 ): boolean {
   if (!shared) return false;
-  const age = daysBetween(shared.day, today);
+  const age = daysFromTo(shared.day, today);
   return age === 0 || (age < DAYS_IN_ROUND && shared.balance === balance);
 }

@@ -12,7 +12,7 @@ export interface Stock {
 }
 
 /** One line of a bill or a count, as its item sees it. */
-export interface StockMove {
+export interface StockMovement {
   itemId: string;
   /** The entry's. */
   id: string;
@@ -37,7 +37,7 @@ function unitCostOf(line: Line, {total, discount}: Unsaved<Entry>): number {
 }
 
 /** What an entry does to the shelves. */
-export function stockMoves(entry: Unsaved<Entry>): StockMove[] {
+export function stockMoves(entry: Unsaved<Entry>): StockMovement[] {
   const {id, kind, date, createdAt} = entry;
   if (entry.status === 'void' || !(isBill(kind) || kind === 'stock_count'))
     return [];
@@ -59,7 +59,7 @@ export function stockMoves(entry: Unsaved<Entry>): StockMove[] {
   });
 }
 
-function stockAfter({qty, avgCost}: Stock, move: StockMove): Stock {
+function stockAfter({qty, avgCost}: Stock, move: StockMovement): Stock {
   switch (move.kind) {
     case 'sale':
       return {qty: qty - move.qty, avgCost};
@@ -78,12 +78,12 @@ function stockAfter({qty, avgCost}: Stock, move: StockMove): Stock {
 
 /** A bill entered on a later day than its date was already on the shelf when that date's count was made. */
 function withLateBillsBeforeCounts(
-  dayMoves: StockMove[],
+  dayMoves: StockMovement[],
   timeZone: string,
-): StockMove[] {
+): StockMovement[] {
   const firstCount = dayMoves.findIndex(move => move.kind === 'stock_count');
   if (firstCount < 0) return dayMoves;
-  const isLateBill = (move: StockMove): boolean =>
+  const isLateBill = (move: StockMovement): boolean =>
     move.kind !== 'stock_count' && dayAt(move.createdAt, timeZone) > move.date;
   const rest = dayMoves.slice(firstCount);
   return [
@@ -96,14 +96,14 @@ function withLateBillsBeforeCounts(
 export interface StockDay {
   date: Day;
   /** In the order that they count. */
-  moves: StockMove[];
+  moves: StockMovement[];
   closing: Stock;
 }
 
 /** Replays one item's moves, given in any order, from the stock that it had before the first of them. */
 export function replayStock(
   start: Stock,
-  moves: readonly StockMove[],
+  moves: readonly StockMovement[],
   timeZone: string,
 ): StockDay[] {
   const sorted = [...moves].sort(
@@ -120,7 +120,7 @@ export function replayStock(
 }
 
 export interface StockStep {
-  move: StockMove;
+  move: StockMovement;
   before: Quantity;
   after: Quantity;
 }
@@ -128,7 +128,7 @@ export interface StockStep {
 /** The quantity before and after each move, in the order that they count. */
 export function stockSteps(
   start: Stock,
-  moves: StockMove[],
+  moves: StockMovement[],
   timeZone: string,
 ): StockStep[] {
   const ordered = replayStock(start, moves, timeZone).flatMap(day => day.moves);
@@ -147,18 +147,18 @@ export function stockValue({qty, avgCost}: Stock): Paisa {
   return qty > 0 ? Math.round((qty * avgCost) / ONE_UNIT) : 0;
 }
 
-export type StockLevel = 'negative' | 'low' | 'enough';
+export type ShelfLevel = 'negative' | 'low' | 'enough';
 
 export function stockLevel(
   qty: Quantity,
   lowStockAt: Quantity | null,
-): StockLevel {
+): ShelfLevel {
   if (qty < 0) return 'negative';
   return lowStockAt !== null && qty <= lowStockAt ? 'low' : 'enough';
 }
 
 /** The levels that each of the item list's filters keeps. */
-export const LEVELS_SHOWN: Record<'all' | 'low' | 'negative', StockLevel[]> = {
+export const LEVELS_SHOWN: Record<'all' | 'low' | 'negative', ShelfLevel[]> = {
   all: ['enough', 'low', 'negative'],
   low: ['low', 'negative'],
   negative: ['negative'],

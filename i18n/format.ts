@@ -7,7 +7,7 @@ import {
   type Period,
 } from '@domain/days';
 import type {Language} from '@domain/languages';
-import {formatAmount, formatMoney, type Paisa} from '@domain/money';
+import {groupedAmount, moneyText, type Paisa} from '@domain/money';
 import {unbrokenPhone} from '@domain/phone';
 import {plainQuantity, type Quantity} from '@domain/quantity';
 import {isolate, TRANSLATORS} from './translate';
@@ -71,8 +71,8 @@ export function formatFor({
     `${dateOf(day)} ${names[monthIndex(day)]}`;
 
   const format: Format = {
-    money: amount => fenced(formatMoney(amount, currency)),
-    amount: amount => fenced(formatAmount(amount, currency)),
+    money: amount => fenced(moneyText(amount, currency)),
+    amount: amount => fenced(groupedAmount(amount, currency)),
     quantity: (qty, unit) =>
       fenced(
         `${fenced(plainQuantity(qty).replace('-', '−'))} ${unit ?? ''}`.trim(),

@@ -4,7 +4,7 @@ import {wordingFor} from '@documents/wording';
 import {hasReceipt} from '@domain/invoice';
 import {LIMITS} from '@domain/limits';
 import {subtotalOf} from '@domain/lines';
-import {formatAmount} from '@domain/money';
+import {groupedAmount} from '@domain/money';
 import {
   asOneLine,
   billToBilal,
@@ -193,7 +193,7 @@ test('no line is wider than the paper, and every amount on the bill is whole on 
         bill.paid,
         bill.left,
         bill.balance.after,
-      ].map(each => formatAmount(each, bill.shop.currency));
+      ].map(each => groupedAmount(each, bill.shop.currency));
 
       expect(lines.filter(each => each.length > ROLLS[width].columns)).toEqual(
         [],

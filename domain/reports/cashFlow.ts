@@ -1,4 +1,4 @@
-import {daysBetween, monthOf, type Day, type Period} from '../days';
+import {daysFromTo, monthOf, type Day, type Period} from '../days';
 import {sumOf} from '../decimals';
 import {groupBy} from '../groupBy';
 import type {Paisa} from '../money';
@@ -45,7 +45,7 @@ export interface CashFlowReport extends MoneyInAndOut {
 }
 
 export function stepOf({from, to}: Period): Step {
-  return daysBetween(from, to) < MOST_DAYS_SHOWN ? 'day' : 'month';
+  return daysFromTo(from, to) < MOST_DAYS_SHOWN ? 'day' : 'month';
 }
 
 /** The day itself or, in a long period, as much of its month as the period covers. */

@@ -16,7 +16,7 @@ function isQuantity({value, to}: Figure, words: Word[]): boolean {
 }
 
 /** "160 rupaye kilo", "160 per kg", "20 each". */
-function isRate({to}: Figure, words: Word[]): boolean {
+function isPerUnit({to}: Figure, words: Word[]): boolean {
   return is(
     words[is(words[to], 'rupees') ? to + 1 : to],
     'per',
@@ -82,7 +82,7 @@ export function amountIn(words: Word[], lexicon: Lexicon): Paisa | null {
     figure =>
       !Number.isNaN(figure.value) &&
       !isOtherWord(figure, words, lexicon) &&
-      !isRate(figure, words) &&
+      !isPerUnit(figure, words) &&
       (is(words[figure.from - 1], 'rupees') || !isQuantity(figure, words)),
   );
   for (const hasSign of SIGNS) {

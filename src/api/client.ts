@@ -10,7 +10,7 @@ export type Api = AxiosInstance;
 const TIMEOUT_MS = 20_000;
 
 /** The server's refusal, or `unreachable` when whatever answered was not our server. */
-export class ApiError extends Refusal {
+export class RequestFailure extends Refusal {
   readonly code: ErrorCode | 'unreachable';
 
   constructor(code: ErrorCode | 'unreachable') {
@@ -19,9 +19,11 @@ export class ApiError extends Refusal {
   }
 }
 
-function errorFor(answer: unknown): ApiError {
+function errorFor(answer: unknown): RequestFailure {
   const code = (answer as Partial<ErrorBody> | null | undefined)?.code;
-  return new ApiError(code && code in SERVER_MESSAGES ? code : 'unreachable');
+  return new RequestFailure(
+    code && code in SERVER_MESSAGES ? code : 'unreachable',
+  );
 }
 
 /** The signal ends every request, under way or yet to come. */

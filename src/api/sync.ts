@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {imageFormatOf} from '@domain/images';
 import {storagePathSchema} from '@domain/schemas';
 import type {Op, PullAnswer, PushAnswer} from '@domain/sync';
-import {answerOf, ApiError, type Api} from './client';
+import {answerOf, RequestFailure, type Api} from './client';
 
 /** A megabyte takes minutes on a weak signal. */
 const PHOTO_TIMEOUT_MS = 300_000;
@@ -69,6 +69,6 @@ export async function downloadPhoto(
   });
   if (status === 404) return null;
   const photo = new Uint8Array(data);
-  if (!imageFormatOf(photo)) throw new ApiError('unreachable');
+  if (!imageFormatOf(photo)) throw new RequestFailure('unreachable');
   return photo;
 }

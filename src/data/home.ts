@@ -11,7 +11,7 @@ const RECENT_CUSTOMERS = 10;
 const ENTRIES_LOOKED_THROUGH = 100;
 
 /** Money in and out are today's. */
-export interface HomeFigures extends Outstanding, MoneyInAndOut {
+export interface ShopAtAGlance extends Outstanding, MoneyInAndOut {
   customersPastDue: number;
   wallets: WalletWithBalance[];
   recentCustomers: PartySummary[];
@@ -35,7 +35,7 @@ async function readRecentCustomers(
     .slice(0, RECENT_CUSTOMERS);
 }
 
-export async function readHome(books: Books): Promise<HomeFigures> {
+export async function readHome(books: Books): Promise<ShopAtAGlance> {
   const parties = await listParties(books);
   const moves = await books.db
     .selectFrom('walletDays')

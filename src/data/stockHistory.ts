@@ -6,7 +6,7 @@ import {
   openingStock,
   stockSteps,
   type Stock,
-  type StockMove,
+  type StockMovement,
 } from '@domain/stock';
 import type {Books} from './books';
 import {
@@ -104,7 +104,7 @@ export function readQtyBeforeCount(
       .where('date', '=', date)
       .where('id', '!=', id)
       .execute();
-    const count: StockMove = {
+    const count: StockMovement = {
       itemId,
       id,
       date,

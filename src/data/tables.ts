@@ -3,7 +3,7 @@ import type {Generated, Kysely} from 'kysely';
 import type {Day, Instant} from '@domain/days';
 import type {Paisa} from '@domain/money';
 import type {Entry, Party, Table} from '@domain/records';
-import type {Stock, StockMove} from '@domain/stock';
+import type {Stock, StockMovement} from '@domain/stock';
 import type {RefusalCode} from '@domain/sync';
 import type {WalletMove} from '@domain/wallets';
 
@@ -97,7 +97,7 @@ export interface BookTables {
   partyTotals: {partyId: string; amount: Paisa; lastEntryDate: Day | null};
   walletTotals: {walletId: string; amount: Paisa};
   walletDays: WalletMove & {date: Day};
-  stockMoves: StockMove;
+  stockMoves: StockMovement;
   /** An item's stock at the end of each day on which it moved. */
   stockDays: Stock & {itemId: string; date: Day};
   stockTotals: Stock & {itemId: string};

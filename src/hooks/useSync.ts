@@ -2,7 +2,7 @@ import {createContext, useContext} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
-import type {SyncStatus} from '@/data/sync/status';
+import type {BackupStatus} from '@/data/sync/status';
 import type {Sync} from '@/data/sync/Sync';
 import {useServices} from './useServices';
 
@@ -15,14 +15,14 @@ export function useSync(): Sync {
 }
 
 /** Renders again only when what was picked changes. */
-export function useSyncStatus<T>(pick: (status: SyncStatus) => T): T {
+export function useBackupStatus<T>(pick: (status: BackupStatus) => T): T {
   return useStore(useSync().status, useShallow(pick));
 }
 
 /** Null if this phone has never synced. Every round, failed or not, brings it up to date. */
 export function useMinutesSinceSync(): number | null {
   const {now} = useServices();
-  return useSyncStatus(({syncedAt}) =>
+  return useBackupStatus(({syncedAt}) =>
     syncedAt === null
       ? null
       : Math.floor(Math.abs(now().getTime() - Date.parse(syncedAt)) / 60_000),

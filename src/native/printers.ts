@@ -3,7 +3,7 @@ import {captureRef} from 'react-native-view-shot';
 
 import type {Printers} from '@/services/printers';
 import {wifiTransport} from '@/services/wifiTransport';
-import {fromBase64} from './printing/base64';
+import {bytesOfBase64} from './printing/base64';
 import {bluetooth} from './printing/bluetooth';
 import {usb} from './printing/usb';
 
@@ -17,5 +17,5 @@ export const printers: Printers = {
       result: 'base64',
       // Without it iOS gives a blank picture of a view that is off the screen, and calls that success.
       useRenderInContext: true,
-    }).then(fromBase64),
+    }).then(bytesOfBase64),
 };

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {setupRoutes, signInRoutes} from '@/features/auth/routes';
 import {removedRoutes, restoreRoutes} from '@/features/backup/routes';
-import {useSyncStatus} from '@/hooks/useSync';
+import {useBackupStatus} from '@/hooks/useSync';
 import {BooksProvider} from '@/providers/BooksProvider';
 import {SyncProvider} from '@/providers/SyncProvider';
 import {useSession} from '@/store/session';
@@ -32,7 +32,7 @@ export function SessionRoutes(): ReactNode {
 
 /** No balance shows until the phone has every entry behind it. */
 function ShopRoutes(): ReactNode {
-  const isWhole = useSyncStatus(status => status.isWhole);
+  const isWhole = useBackupStatus(status => status.isWhole);
   return isWhole ? (
     <RouteStack key="shop" routes={shopRoutes} />
   ) : (

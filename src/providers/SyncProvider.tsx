@@ -12,7 +12,7 @@ import {countUnsent} from '@/data/sync/status';
 import {useApi} from '@/hooks/useApi';
 import {OpenShopContext, useBooks, useOpenShop} from '@/hooks/useBooks';
 import {useServices} from '@/hooks/useServices';
-import {SyncContext, useSync, useSyncStatus} from '@/hooks/useSync';
+import {SyncContext, useSync, useBackupStatus} from '@/hooks/useSync';
 import {endMembership, refreshMe, signOut} from '@/store/session';
 import {showFailure} from '@/store/toast';
 import {useRunningSync} from './useRunningSync';
@@ -32,7 +32,7 @@ function SyncedShop({children}: PropsWithChildren): ReactNode {
   useFreshMe();
   useSessionEnd();
   const open = useOpenShop();
-  const perms = useSyncStatus(status => status.perms);
+  const perms = useBackupStatus(status => status.perms);
   // Screens go by the permissions that the books were pulled with, so a figure never shows before its entries arrive.
   const synced = useMemo(
     () => (perms ? {...open, member: {...open.member, perms}} : open),
@@ -47,8 +47,8 @@ const ASK_WHO_EVERY_MS = 120_000;
 function useFreshMe(): void {
   const api = useApi();
   const {memberId} = useBooks();
-  const phones = useSyncStatus(status => status.phones);
-  const perms = useSyncStatus(status => status.perms);
+  const phones = useBackupStatus(status => status.phones);
+  const perms = useBackupStatus(status => status.perms);
   const {data: me} = useQuery({
     queryKey: ['me', memberId, phones, perms],
     queryFn: () => fetchMe(api),
@@ -62,7 +62,7 @@ function useFreshMe(): void {
 function useSessionEnd(): void {
   const {token} = useServices();
   const {status} = useSync();
-  const problem = useSyncStatus(now => now.problem);
+  const problem = useBackupStatus(now => now.problem);
   useEffect(() => {
     if (problem === 'server.removed') endMembership(token).catch(showFailure);
     if (problem === 'server.unauthorized') {

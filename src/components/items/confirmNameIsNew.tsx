@@ -4,7 +4,7 @@ import type {Translate} from '@i18n/translate';
 import type {Books} from '@/data/books';
 import {listItems} from '@/data/items';
 import {askToSaveAnyway} from '../ledger/askToSaveAnyway';
-import {ItemRow} from './ItemRow';
+import {StockedItemRow} from './StockedItemRow';
 
 /** True if the item may be saved: no other has its name, or the user saw the other and said to go on. */
 export async function confirmNameIsNew(
@@ -17,5 +17,9 @@ export async function confirmNameIsNew(
     other => other.id !== item.id && other.nameKey === nameKey,
   );
   if (!twin) return true;
-  return askToSaveAnyway(t, t('items.sameName'), <ItemRow item={twin} />);
+  return askToSaveAnyway(
+    t,
+    t('items.sameName'),
+    <StockedItemRow item={twin} />,
+  );
 }

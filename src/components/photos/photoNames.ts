@@ -1,4 +1,4 @@
-import {fileStem} from '@documents/pdfName';
+import {safeFileName} from '@documents/pdfName';
 import type {EntryPhoto} from '@domain/attachments';
 import {entrySubject} from '@i18n/describe';
 import type {Translate} from '@i18n/translate';
@@ -10,7 +10,7 @@ export function photoNames(
 ): string[] {
   const uses = new Map<string, number>();
   return photos.map(({entry}) => {
-    const name = fileStem(
+    const name = safeFileName(
       entry.date,
       entrySubject(entry, t),
       entry.billNo ?? '',

@@ -5,7 +5,7 @@ import {countUnsent} from '@/data/sync/status';
 import {useApi} from '@/hooks/useApi';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useServices} from '@/hooks/useServices';
-import {useSyncStatus} from '@/hooks/useSync';
+import {useBackupStatus} from '@/hooks/useSync';
 import {useTask, type Task} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import {ask} from '@/store/dialog';
@@ -17,7 +17,7 @@ export function useLeaveShop(): Task<[]> {
   const api = useApi();
   const {token} = useServices();
   const {shop, member} = useOpenShop();
-  const count = useSyncStatus(countUnsent);
+  const count = useBackupStatus(countUnsent);
 
   return useTask(async () => {
     const sure = await ask({

@@ -2,10 +2,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {useMinutesSinceSync, useSyncStatus} from '@/hooks/useSync';
+import {useMinutesSinceSync, useBackupStatus} from '@/hooks/useSync';
 import {useWords} from '@/hooks/useWords';
 import {Notice} from '../ui/Notice';
-import {timeAgo} from './timeAgo';
+import {howLongAgo} from './howLongAgo';
 
 const STALE_AFTER_MINUTES = 60;
 
@@ -13,7 +13,7 @@ const STALE_AFTER_MINUTES = 60;
 export function StaleBooksNotice(): ReactNode {
   const t = useWords();
   const minutes = useMinutesSinceSync();
-  const hasOtherPhones = useSyncStatus(status => status.phones > 1);
+  const hasOtherPhones = useBackupStatus(status => status.phones > 1);
   if (!hasOtherPhones || minutes === null || minutes < STALE_AFTER_MINUTES)
     return null;
   return (
@@ -21,7 +21,7 @@ export function StaleBooksNotice(): ReactNode {
       <Notice
         wash="late"
         icon={CloudOff}
-        text={t('sync.stale', {ago: timeAgo(minutes, t)})}
+        text={t('sync.stale', {ago: howLongAgo(minutes, t)})}
       />
     </View>
   );

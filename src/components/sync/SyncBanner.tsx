@@ -8,7 +8,7 @@ import {Pressable, View} from 'react-native';
 
 import {isOffline} from '@/data/sync/status';
 import {useOpenShop} from '@/hooks/useBooks';
-import {SyncContext, useSyncStatus} from '@/hooks/useSync';
+import {SyncContext, useBackupStatus} from '@/hooks/useSync';
 import {useWords} from '@/hooks/useWords';
 import {Icon, type Glyph} from '../ui/Icon';
 import {WASHES} from '../ui/Notice';
@@ -26,7 +26,7 @@ function Strips(): ReactNode {
   const t = useWords();
   const {format, today} = useOpenShop();
   const {name: screen} = useRoute();
-  const {offline, failing, waiting, refused, rightDay} = useSyncStatus(
+  const {offline, failing, waiting, refused, rightDay} = useBackupStatus(
     status => ({
       offline: isOffline(status),
       failing: status.problem !== null,

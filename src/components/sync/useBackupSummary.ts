@@ -2,11 +2,11 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import {useMinutesSinceSync, useSyncStatus} from '@/hooks/useSync';
+import {useMinutesSinceSync, useBackupStatus} from '@/hooks/useSync';
 import {useWords} from '@/hooks/useWords';
 import type {Glyph} from '../ui/Icon';
 import type {Wash} from '../ui/Notice';
-import {timeAgo} from './timeAgo';
+import {howLongAgo} from './howLongAgo';
 
 export interface BackupSummary {
   icon: Glyph;
@@ -21,7 +21,7 @@ export interface BackupSummary {
 export function useBackupSummary(): BackupSummary {
   const t = useWords();
   const minutes = useMinutesSinceSync();
-  const [refused, waiting, photos] = useSyncStatus(status => [
+  const [refused, waiting, photos] = useBackupStatus(status => [
     status.refused,
     status.waiting,
     status.photosWaiting,
@@ -50,6 +50,6 @@ export function useBackupSummary(): BackupSummary {
     sentence:
       minutes === null
         ? t('sync.backedUp')
-        : t('sync.backedUpAgo', {ago: timeAgo(minutes, t)}),
+        : t('sync.backedUpAgo', {ago: howLongAgo(minutes, t)}),
   };
 }

@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 
-import {ApiError} from '@/api/client';
+import {RequestFailure} from '@/api/client';
 import {useWords} from '@/hooks/useWords';
 import {Blank} from './Blank';
 import {Button} from './Button';
@@ -11,7 +11,8 @@ import {Loaded, type LoadedProps} from './Loaded';
 export function FromServer<T>({reading, children}: LoadedProps<T>): ReactNode {
   const t = useWords();
   const isOffline =
-    reading.error instanceof ApiError && reading.error.code === 'unreachable';
+    reading.error instanceof RequestFailure &&
+    reading.error.code === 'unreachable';
   if (!isOffline) return <Loaded reading={reading}>{children}</Loaded>;
   return (
     <Blank

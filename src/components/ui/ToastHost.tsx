@@ -49,13 +49,13 @@ export function ToastHost(): ReactNode {
       <View
         className="flex-1 items-center justify-end px-7"
         style={{paddingBottom: underKeyboard + FOOTER_ROOM}}>
-        {toast && <Bubble toast={toast} />}
+        {toast && <ToastPill toast={toast} />}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
-function Bubble({toast}: {toast: Toast}): ReactNode {
+function ToastPill({toast}: {toast: Toast}): ReactNode {
   const {role, box, icon, tone} = LOOKS[toast.tone];
   return (
     <View

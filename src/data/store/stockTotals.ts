@@ -8,7 +8,7 @@ import type {Day} from '@domain/days';
 import {groupBy} from '@domain/groupBy';
 import {EARLIEST_DAY} from '@domain/limits';
 import type {Entry, Item} from '@domain/records';
-import {replayStock, stockMoves, type StockMove} from '@domain/stock';
+import {replayStock, stockMoves, type StockMovement} from '@domain/stock';
 import {inBatches} from '../sql';
 import type {BookTables, Db} from '../tables';
 
@@ -40,7 +40,7 @@ async function replay(
   if (Object.keys(firstDays).length === 0) return;
   const stale = JSON.stringify(firstDays);
   const starts = await readStarts(tx, stale);
-  const {rows: moves} = await sql<StockMove>`
+  const {rows: moves} = await sql<StockMovement>`
     select stockMoves.* from json_each(${stale}) as stale
     cross join stockMoves on itemId = stale.key and date >= stale.value
   `.execute(tx);
@@ -83,7 +83,10 @@ export function replayItems(
   );
 }
 
-function without(moves: StockMove[], others: StockMove[]): StockMove[] {
+function without(
+  moves: StockMovement[],
+  others: StockMovement[],
+): StockMovement[] {
   if (moves.length === 0 || others.length === 0) return moves;
   const known = new Set(others.map(move => JSON.stringify(move)));
   return moves.filter(move => !known.has(JSON.stringify(move)));

@@ -2,7 +2,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import {LIMITS} from '@domain/limits';
 import {messageFor} from '@i18n/refusal';
-import {ApiError} from '@/api/client';
+import {RequestFailure} from '@/api/client';
 import {addWalletIfNone} from '../firstWallet';
 import {createLoop} from './loop';
 import {movePhotos, type PhotoParts} from './photos';
@@ -14,7 +14,7 @@ import {
   readStoredStatus,
   rightDayIfWrong,
   type StoredStatus,
-  type SyncStatus,
+  type BackupStatus,
 } from './status';
 
 export interface SyncParts extends PhotoParts {
@@ -29,7 +29,7 @@ const SLOWEST_PACE = 1 / 64;
 
 /** Keeps one phone's books level with the server. Each round pushes, pulls, and sets the photos moving. */
 export class Sync {
-  readonly status: StoreApi<SyncStatus>;
+  readonly status: StoreApi<BackupStatus>;
   readonly loop = createLoop(() => this.round());
   /** The photos under way. No round waits for them. */
   photos: Promise<void> | null = null;
@@ -38,7 +38,7 @@ export class Sync {
 
   private constructor(parts: SyncParts, stored: StoredStatus) {
     this.parts = parts;
-    this.status = createStore<SyncStatus>(() => ({
+    this.status = createStore<BackupStatus>(() => ({
       ...stored,
       problem: null,
       photoProblem: null,
@@ -75,7 +75,7 @@ export class Sync {
     this.status.setState({problem: messageFor(error, 'sync.failed')});
   };
 
-  private async report(news: Partial<SyncStatus> = {}): Promise<void> {
+  private async report(news: Partial<BackupStatus> = {}): Promise<void> {
     this.status.setState({
       ...(await readStoredStatus(this.parts.books)),
       ...news,
@@ -106,7 +106,7 @@ export class Sync {
     do {
       await this.pushAll().catch(error => {
         // The pull finds the new epoch, and puts the lost ops ahead of these.
-        if (!(error instanceof ApiError && error.code === 'restored'))
+        if (!(error instanceof RequestFailure && error.code === 'restored'))
           throw error;
       });
     } while ((await this.pullAll()) === 'startedAgain');

@@ -1,6 +1,6 @@
 import {sql, type Selectable} from 'kysely';
 
-import {ApiError, type Api} from '@/api/client';
+import {RequestFailure, type Api} from '@/api/client';
 import {downloadPhoto, uploadPhoto} from '@/api/sync';
 import type {PhotoFiles} from '@/services/photos';
 import type {Books} from '../books';
@@ -125,7 +125,8 @@ export async function movePhotos(
     } catch (failure) {
       await postpone();
       await onTried(job, failure);
-      if (failure instanceof ApiError && failure.code === 'unreachable') return;
+      if (failure instanceof RequestFailure && failure.code === 'unreachable')
+        return;
     }
   }
 }

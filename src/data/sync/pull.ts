@@ -12,7 +12,11 @@ import {
   startAgainWithNewSight,
   strikeOffFound,
 } from './startAgain';
-import {changeSyncState, readSyncState, type SyncState} from './state';
+import {
+  changeSyncBookmark,
+  readSyncBookmark,
+  type SyncBookmark,
+} from './bookmark';
 
 /** An open app pulls every few seconds. When nothing has changed, it notes the time only this often. */
 const NOTE_TIME_EVERY_MS = 30_000;
@@ -43,16 +47,20 @@ async function storePage(
   {changes, since, more}: PullAnswer,
 ): Promise<void> {
   await storeChanges(tx, changes, books.timeZone);
-  if (more) return changeSyncState(tx, {since});
+  if (more) return changeSyncBookmark(tx, {since});
   await strikeOffFound(tx);
-  await changeSyncState(tx, {
+  await changeSyncBookmark(tx, {
     since,
     isWhole: true,
     syncedAt: books.now().toISOString(),
   });
 }
 
-function isNothingNew(state: SyncState, page: PullAnswer, now: Date): boolean {
+function isNothingNew(
+  state: SyncBookmark,
+  page: PullAnswer,
+  now: Date,
+): boolean {
   return (
     state.isWhole &&
     state.since === page.since &&
@@ -76,7 +84,7 @@ export async function pullNext(
   api: Api,
   limit: number,
 ): Promise<Pulled> {
-  const state = await readSyncState(books.db);
+  const state = await readSyncBookmark(books.db);
   const page = await pullPage(api, {
     since: state.since,
     limit,
@@ -94,7 +102,7 @@ export async function pullNext(
     if (wasRestored) await startAgainAfterServerRestore(tx, books);
     if (isNewSight) await startAgainWithNewSight(tx, books);
     if (!startedAgain) await storePage(tx, books, page);
-    await changeSyncState(tx, {epoch, receipt, perms, phones});
+    await changeSyncBookmark(tx, {epoch, receipt, perms, phones});
   });
   return {page, startedAgain};
 }

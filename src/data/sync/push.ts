@@ -2,7 +2,7 @@ import {sql, type Selectable} from 'kysely';
 
 import {addDays, type Instant} from '@domain/days';
 import type {FailedOp, Op, OpResult, PushAnswer} from '@domain/sync';
-import {ApiError, type Api} from '@/api/client';
+import {RequestFailure, type Api} from '@/api/client';
 import {pushOps} from '@/api/sync';
 import type {Books} from '../books';
 import {anyOf} from '../sql';
@@ -10,7 +10,7 @@ import type {BookTables, Db} from '../tables';
 import {OP_COLUMNS} from './outbox';
 import {followServer, type Standing} from './standing';
 import {hasNewSight, startAgainWithNewSight} from './startAgain';
-import {changeSyncState, readSyncState} from './state';
+import {changeSyncBookmark, readSyncBookmark} from './bookmark';
 
 type Queued = Selectable<BookTables['outbox']>;
 
@@ -131,9 +131,9 @@ export async function pushBatch(
 ): Promise<'empty' | 'sent' | 'corrected'> {
   const batch = await readBatch(books.db, limit);
   if (batch.length === 0) return 'empty';
-  const state = await readSyncState(books.db);
+  const state = await readSyncBookmark(books.db);
   const answer = await pushOps(api, batch.map(opOf), state.receipt);
-  if (!answers(batch, answer)) throw new ApiError('unreachable');
+  if (!answers(batch, answer)) throw new RequestFailure('unreachable');
 
   const {results, failed, epoch, receipt, now, perms} = answer;
   const isNewSight = hasNewSight(books, state, perms);
@@ -151,7 +151,7 @@ export async function pushBatch(
     await followServer(tx, standing, books.timeZone);
     // The old permissions may be back by the next pull, which would then not replace what this answer hid.
     if (isNewSight) await startAgainWithNewSight(tx, books);
-    await changeSyncState(tx, {epoch, receipt, perms});
+    await changeSyncBookmark(tx, {epoch, receipt, perms});
   });
   return standing.length > 0 || isNewSight ? 'corrected' : 'sent';
 }

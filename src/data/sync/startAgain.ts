@@ -9,7 +9,7 @@ import type {BookTables, Db} from '../tables';
 import {OP_COLUMNS, showOutbox} from './outbox';
 import {forgetAttachments} from './photoJobs';
 import {putAwayReopened} from './reopened';
-import {changeSyncState, type SyncState} from './state';
+import {changeSyncBookmark, type SyncBookmark} from './bookmark';
 
 /** Every record but the shop's own, their history, and all that is derived from them. */
 export const PULLED_TABLES = [
@@ -30,13 +30,13 @@ export const PULLED_TABLES = [
 async function dropPulled(tx: Db, timeZone: string): Promise<void> {
   for (const table of PULLED_TABLES) await tx.deleteFrom(table).execute();
   await showOutbox(tx, timeZone);
-  await changeSyncState(tx, {since: 0, isWhole: false});
+  await changeSyncBookmark(tx, {since: 0, isWhole: false});
 }
 
 /** Whether an answer was chosen by other permissions than the books were pulled with. */
 export function hasNewSight(
   {role}: Books,
-  state: SyncState,
+  state: SyncBookmark,
   perms: Perms,
 ): boolean {
   return (

@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {dayAt, type Day, type Instant} from '@domain/days';
 import type {MessageKey} from '@i18n/messages';
 import type {Books} from '../books';
-import {readSyncState, type SyncState} from './state';
+import {readSyncBookmark, type SyncBookmark} from './bookmark';
 
 interface Counts {
   /** Changes in the outbox. */
@@ -14,9 +14,9 @@ interface Counts {
 
 /** What the books themselves say of their backup. */
 export type StoredStatus = Counts &
-  Pick<SyncState, 'isWhole' | 'perms' | 'syncedAt' | 'phones'>;
+  Pick<SyncBookmark, 'isWhole' | 'perms' | 'syncedAt' | 'phones'>;
 
-export interface SyncStatus extends StoredStatus {
+export interface BackupStatus extends StoredStatus {
   /** Why the last round failed. Null if it did not. */
   problem: MessageKey | null;
   /** The same for the last photo that was sent. */
@@ -30,7 +30,7 @@ export interface SyncStatus extends StoredStatus {
 /** Around midnight, a clock that is a few minutes out shows another day and is not wrong. */
 const CLOCK_TOLERANCE_MS = 3_600_000;
 
-export function isOffline({problem}: Pick<SyncStatus, 'problem'>): boolean {
+export function isOffline({problem}: Pick<BackupStatus, 'problem'>): boolean {
   return problem === 'server.unreachable';
 }
 
@@ -45,7 +45,7 @@ export function rightDayIfWrong(books: Books, serverNow: Instant): Day | null {
 
 export function readStoredStatus(books: Books): Promise<StoredStatus> {
   return books.db.connection().execute(async db => {
-    const {isWhole, perms, syncedAt, phones} = await readSyncState(db);
+    const {isWhole, perms, syncedAt, phones} = await readSyncBookmark(db);
     const {rows} = await sql<Counts>`
       select (select count(*) from outbox) as waiting,
         (select count(*) from photoJobs where job = 'upload') as photosWaiting,

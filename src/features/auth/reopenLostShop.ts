@@ -1,6 +1,6 @@
 import type {Me} from '@domain/members';
 import {createShop} from '@/api/account';
-import {ApiError, type Api} from '@/api/client';
+import {RequestFailure, type Api} from '@/api/client';
 import {openBooks, type BookServices} from '@/data/books';
 import {readRecord} from '@/data/records';
 import type {Parked} from '@/store/session';
@@ -26,7 +26,7 @@ export async function reopenLostShop(
     return await createShop(api, {...shop, ownerId: books.memberId});
   } catch (error) {
     // The server still has the shop, so it was moved to another number.
-    if (error instanceof ApiError && error.code === 'invalid') return me;
+    if (error instanceof RequestFailure && error.code === 'invalid') return me;
     throw error;
   } finally {
     await books.db.destroy();

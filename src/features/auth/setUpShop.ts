@@ -1,12 +1,12 @@
 import type {Paisa} from '@domain/money';
 import type {Shop, Unsaved} from '@domain/records';
 import {createShop, fetchMe} from '@/api/account';
-import {ApiError, type Api} from '@/api/client';
+import {RequestFailure, type Api} from '@/api/client';
 import {openBooks, type BookServices} from '@/data/books';
 import {firstWallet} from '@/data/firstWallet';
 import {idMaker} from '@/data/ids';
 import {saveAll} from '@/data/save';
-import {changeSyncState} from '@/data/sync/state';
+import {changeSyncBookmark} from '@/data/sync/bookmark';
 import {useSession} from '@/store/session';
 
 interface Setup {
@@ -26,7 +26,7 @@ export async function setUpShop(
   const me = await createShop(api, {...details, id, logoUrl: null}).catch(
     error => {
       // The number was invited to another shop while this form was open, and joins that one.
-      if (error instanceof ApiError && error.code === 'already_in_shop')
+      if (error instanceof RequestFailure && error.code === 'already_in_shop')
         return fetchMe(api);
       throw error;
     },
@@ -40,7 +40,7 @@ export async function setUpShop(
         {table: 'wallets', record: firstWallet(books, cash)},
       ]);
       // A new shop has nothing to restore.
-      await changeSyncState(books.db, {isWhole: true});
+      await changeSyncBookmark(books.db, {isWhole: true});
     } finally {
       await books.db.destroy();
     }

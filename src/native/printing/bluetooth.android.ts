@@ -3,7 +3,7 @@ import {PermissionsAndroid, Platform, type Permission} from 'react-native';
 import Classic from 'react-native-bluetooth-classic';
 
 import type {Bluetooth, Device} from '@/services/printers';
-import {toBase64} from './base64';
+import {base64OfBytes} from './base64';
 
 const {BLUETOOTH_CONNECT, BLUETOOTH_SCAN, ACCESS_FINE_LOCATION} =
   PermissionsAndroid.PERMISSIONS;
@@ -86,7 +86,7 @@ export const bluetooth: Bluetooth = {
     return {
       opened,
       async write(bytes) {
-        await Classic.writeToDevice(address, toBase64(bytes), 'base64');
+        await Classic.writeToDevice(address, base64OfBytes(bytes), 'base64');
       },
       async close() {
         wantedAddress = null;

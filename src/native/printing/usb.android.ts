@@ -1,7 +1,7 @@
 import {NativeModules} from 'react-native';
 
 import type {Usb} from '@/services/printers';
-import {toBase64} from './base64';
+import {base64OfBytes} from './base64';
 
 interface UsbDevice {
   vendor_id: number;
@@ -66,7 +66,7 @@ export const usb: Usb = {
     opened: Promise.resolve(),
     write: bytes =>
       new Promise((resolve, reject) =>
-        native.sendBytes(toBase64(bytes), resolve, reject),
+        native.sendBytes(base64OfBytes(bytes), resolve, reject),
       ),
     close: async () => native.closeConn(),
   }),

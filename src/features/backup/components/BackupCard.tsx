@@ -9,12 +9,12 @@ import {Card} from '@/components/ui/Card';
 import {Icon} from '@/components/ui/Icon';
 import {WASHES} from '@/components/ui/Notice';
 import {Text} from '@/components/ui/Text';
-import {isOffline, type SyncStatus} from '@/data/sync/status';
-import {useSync, useSyncStatus} from '@/hooks/useSync';
+import {isOffline, type BackupStatus} from '@/data/sync/status';
+import {useSync, useBackupStatus} from '@/hooks/useSync';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 
-function explanationOf(status: SyncStatus): MessageKey {
+function explanationOf(status: BackupStatus): MessageKey {
   if (isOffline(status)) return 'sync.offlineBody';
   const photoProblem = status.photosWaiting > 0 ? status.photoProblem : null;
   return status.problem ?? photoProblem ?? 'sync.automatic';
@@ -24,7 +24,7 @@ export function BackupCard(): ReactNode {
   const t = useWords();
   const {loop} = useSync();
   const {icon, wash, sentence} = useBackupSummary();
-  const explanation = useSyncStatus(explanationOf);
+  const explanation = useBackupStatus(explanationOf);
   const syncing = useTask(loop.wake);
 
   return (

@@ -6,7 +6,7 @@ import {Text} from '@/components/ui/Text';
 import {TextButton} from '@/components/ui/TextButton';
 import {redateRefused, retryRefused} from '@/data/sync/refused';
 import {useBooks} from '@/hooks/useBooks';
-import {useSyncStatus} from '@/hooks/useSync';
+import {useBackupStatus} from '@/hooks/useSync';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import type {RefusedRow} from '../refusedRows';
@@ -15,7 +15,7 @@ import type {RefusedRow} from '../refusedRows';
 export function RefusedHeading({rows}: {rows: RefusedRow[]}): ReactNode {
   const t = useWords();
   const books = useBooks();
-  const isDateRight = useSyncStatus(
+  const isDateRight = useBackupStatus(
     status => status.problem === null && status.rightDay === null,
   );
   const misdated = rows.filter(row => row.code === 'future_date').length;

@@ -15,7 +15,7 @@ import {Notice} from '@/components/ui/Notice';
 import type {StockedItem} from '@/data/items';
 import {useBooks} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
-import {ItemPicker} from './ItemPicker';
+import {AddToBillSheet} from './AddToBillSheet';
 import {ItemShortcuts} from './ItemShortcuts';
 import {LineRow} from './LineRow';
 import {LineSheet} from './LineSheet';
@@ -109,7 +109,7 @@ export function BillLines({
         />
       )}
       {searching && (
-        <ItemPicker
+        <AddToBillSheet
           kind={kind}
           items={items}
           onItem={addItem}

@@ -7,7 +7,7 @@ import {BackupBadge} from '@/components/sync/BackupBadge';
 import {Blank} from '@/components/ui/Blank';
 import {RowGroup} from '@/components/ui/Card';
 import {SectionTitle} from '@/components/ui/SectionTitle';
-import type {HomeFigures} from '@/data/home';
+import type {ShopAtAGlance} from '@/data/home';
 import {useCan} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {RecentCustomers} from './RecentCustomers';
@@ -15,7 +15,7 @@ import {RecentCustomers} from './RecentCustomers';
 export function HomeRecent({
   figures: {recent, recentCustomers},
 }: {
-  figures: HomeFigures;
+  figures: ShopAtAGlance;
 }): ReactNode {
   const t = useWords();
   const can = useCan();

@@ -7,7 +7,7 @@ import {View} from 'react-native';
 import {balanceTone} from '@/components/ledger/balanceTone';
 import {FigureCard} from '@/components/ui/FigureCard';
 import {Notice} from '@/components/ui/Notice';
-import type {HomeFigures} from '@/data/home';
+import type {ShopAtAGlance} from '@/data/home';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import type {PartyFilter} from '@/navigation/routes';
@@ -16,7 +16,7 @@ import type {PartyFilter} from '@/navigation/routes';
 export function HomeTotals({
   figures,
   children,
-}: PropsWithChildren<{figures: HomeFigures}>): ReactNode {
+}: PropsWithChildren<{figures: ShopAtAGlance}>): ReactNode {
   const t = useWords();
   const {
     format: {money},

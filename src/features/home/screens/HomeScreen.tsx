@@ -7,7 +7,7 @@ import {IconButton} from '@/components/ui/IconButton';
 import {Loaded} from '@/components/ui/Loaded';
 import {Screen} from '@/components/ui/Screen';
 import {readFirstSteps, type FirstSteps as Progress} from '@/data/firstSteps';
-import {readHome, type HomeFigures} from '@/data/home';
+import {readHome, type ShopAtAGlance} from '@/data/home';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useRead} from '@/hooks/useRead';
 import {useWords} from '@/hooks/useWords';
@@ -28,7 +28,7 @@ export function HomeScreen(): ReactNode {
   );
 
   function renderHome([figures, progress]: [
-    HomeFigures,
+    ShopAtAGlance,
     Progress | null,
   ]): ReactNode {
     const isBlank = figures.recent.length === 0;

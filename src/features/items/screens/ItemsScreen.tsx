@@ -8,7 +8,7 @@ import {View} from 'react-native';
 import {searchItems} from '@domain/itemSearch';
 import {LEVELS_SHOWN, stockLevel} from '@domain/stock';
 import {SearchBox} from '@/components/form/SearchBox';
-import {ItemRow} from '@/components/items/ItemRow';
+import {StockedItemRow} from '@/components/items/StockedItemRow';
 import {Blank, NoMatch} from '@/components/ui/Blank';
 import {Button} from '@/components/ui/Button';
 import {RowGroup} from '@/components/ui/Card';
@@ -95,7 +95,7 @@ export function ItemsScreen(): ReactNode {
         keyOf={item => item.id}
         renderRow={item => (
           <RowGroup>
-            <ItemRow
+            <StockedItemRow
               item={item}
               onPress={() => navigate('Item', {itemId: item.id})}
             />

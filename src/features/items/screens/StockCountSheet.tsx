@@ -23,7 +23,7 @@ import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import type {ScreenProps} from '@/navigation/routes';
 import {showDone} from '@/store/toast';
-import {ItemPicker} from '../components/ItemPicker';
+import {ChooseItemSheet} from '../components/ChooseItemSheet';
 import {countFormSchema, type CountFields} from '../stockForms';
 
 /** A count of what is on the shelf, new or edited. */
@@ -164,7 +164,7 @@ function CountForm({
         )}
       </Sheet>
       {moving && (
-        <ItemPicker onPick={moveTo} onClose={() => setMoving(false)} />
+        <ChooseItemSheet onPick={moveTo} onClose={() => setMoving(false)} />
       )}
     </>
   );

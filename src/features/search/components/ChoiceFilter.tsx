@@ -4,7 +4,7 @@ import {RowGroup} from '@/components/ui/Card';
 import type {Choice} from '@/components/ui/Chips';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {Sheet} from '@/components/ui/Sheet';
-import {FilterChip} from './FilterChip';
+import {NarrowingChip} from './NarrowingChip';
 
 interface Props<V> {
   title: string;
@@ -33,7 +33,7 @@ export function ChoiceFilter<V extends string>({
 
   return (
     <>
-      <FilterChip
+      <NarrowingChip
         chooses={title}
         label={chosen?.label ?? anyLabel}
         on={chosen !== undefined}

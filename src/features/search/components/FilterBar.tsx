@@ -7,7 +7,7 @@ import {useFormat} from '@/hooks/useBooks';
 import {useWords} from '@/hooks/useWords';
 import {ChoiceFilter} from './ChoiceFilter';
 import {DatesSheet} from './DatesSheet';
-import {FilterChip} from './FilterChip';
+import {NarrowingChip} from './NarrowingChip';
 
 interface Props {
   filters: SearchFilters;
@@ -36,7 +36,7 @@ export function FilterBar({filters, onChange}: Props): ReactNode {
         value={filters.kind}
         onChange={kind => onChange({...filters, kind})}
       />
-      <FilterChip
+      <NarrowingChip
         chooses={t('search.dates')}
         label={
           filters.period ? format.period(filters.period) : t('search.anyDate')
@@ -44,7 +44,7 @@ export function FilterBar({filters, onChange}: Props): ReactNode {
         on={filters.period !== undefined}
         onPress={() => setChoosingDates(true)}
       />
-      <FilterChip
+      <NarrowingChip
         label={t('search.hasPhoto')}
         on={filters.hasPhoto === true}
         onPress={() => onChange({...filters, hasPhoto: !filters.hasPhoto})}

@@ -11,16 +11,16 @@ import {TextButton} from '@/components/ui/TextButton';
 import {isOffline} from '@/data/sync/status';
 import {useOpenShop} from '@/hooks/useBooks';
 import {useSignOut} from '@/hooks/useSignOut';
-import {useSync, useSyncStatus} from '@/hooks/useSync';
+import {useSync, useBackupStatus} from '@/hooks/useSync';
 import {useWords} from '@/hooks/useWords';
 
 /** Stands in for the shop's screens until the books have all arrived. */
-export function RestoreScreen(): ReactNode {
+export function RestoringScreen(): ReactNode {
   const t = useWords();
   const {shop} = useOpenShop();
   const {loop} = useSync();
-  const problem = useSyncStatus(status => status.problem);
-  const percent = useSyncStatus(status => Math.floor(status.progress * 100));
+  const problem = useBackupStatus(status => status.problem);
+  const percent = useBackupStatus(status => Math.floor(status.progress * 100));
   const signingOut = useSignOut();
 
   return (

@@ -4,7 +4,7 @@ const HOUR = 60;
 const DAY = 24 * HOUR;
 
 /** "just now", "2 minutes ago", "3 days ago". */
-export function timeAgo(minutes: number, t: Translate): string {
+export function howLongAgo(minutes: number, t: Translate): string {
   if (minutes < 1) return t('sync.justNow');
   if (minutes < HOUR) return t('sync.minutesAgo', {count: minutes});
   if (minutes < DAY)

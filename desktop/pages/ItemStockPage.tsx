@@ -8,7 +8,7 @@ import {DeadEnd, Page} from '../components/Page';
 import {Table} from '../components/Table';
 import {stockMovesListing} from '../listings/items';
 
-export function ItemPage({id}: {id: string}): ReactNode {
+export function ItemStockPage({id}: {id: string}): ReactNode {
   const books = useBooks();
   const {t, format, ledger, today} = books;
   const item = ledger.items.find(each => each.id === id);

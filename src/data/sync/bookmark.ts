@@ -4,7 +4,7 @@ import {readValue, writeValue} from '../keptValues';
 import type {Db} from '../tables';
 
 /** How far these books have got with the server. */
-export interface SyncState {
+export interface SyncBookmark {
   since: number;
   epoch: string | null;
   receipt: string | null;
@@ -20,7 +20,7 @@ export interface SyncState {
 
 const KEY = 'sync';
 
-const NEVER_SYNCED: SyncState = {
+const NEVER_SYNCED: SyncBookmark = {
   since: 0,
   epoch: null,
   receipt: null,
@@ -30,13 +30,16 @@ const NEVER_SYNCED: SyncState = {
   phones: 1,
 };
 
-export async function readSyncState(db: Db): Promise<SyncState> {
-  return {...NEVER_SYNCED, ...(await readValue<Partial<SyncState>>(db, KEY))};
+export async function readSyncBookmark(db: Db): Promise<SyncBookmark> {
+  return {
+    ...NEVER_SYNCED,
+    ...(await readValue<Partial<SyncBookmark>>(db, KEY)),
+  };
 }
 
-export async function changeSyncState(
+export async function changeSyncBookmark(
   db: Db,
-  fields: Partial<SyncState>,
+  fields: Partial<SyncBookmark>,
 ): Promise<void> {
-  await writeValue(db, KEY, {...(await readSyncState(db)), ...fields});
+  await writeValue(db, KEY, {...(await readSyncBookmark(db)), ...fields});
 }

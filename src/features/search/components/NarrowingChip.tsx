@@ -14,7 +14,7 @@ interface Props {
   onPress(): void;
 }
 
-export function FilterChip({label, on, chooses, onPress}: Props): ReactNode {
+export function NarrowingChip({label, on, chooses, onPress}: Props): ReactNode {
   const tone = on ? 'white' : 'ink';
   const access = chooses
     ? ({role: 'button', 'aria-label': `${chooses}: ${label}`} as const)

@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 
 import {searchItems} from '@domain/itemSearch';
 import {SearchBox} from '@/components/form/SearchBox';
-import {ItemRow} from '@/components/items/ItemRow';
+import {StockedItemRow} from '@/components/items/StockedItemRow';
 import {NoMatch} from '@/components/ui/Blank';
 import {Loaded} from '@/components/ui/Loaded';
 import {FirstMatches, SearchSheetBody} from '@/components/ui/SearchSheet';
@@ -16,7 +16,7 @@ interface Props {
   onClose(): void;
 }
 
-export function ItemPicker({onPick, onClose}: Props): ReactNode {
+export function ChooseItemSheet({onPick, onClose}: Props): ReactNode {
   const t = useWords();
   const [typed, setTyped] = useState('');
   const reading = useRead(['items'], listItems);
@@ -28,7 +28,11 @@ export function ItemPicker({onPick, onClose}: Props): ReactNode {
       <FirstMatches
         rows={found}
         renderRow={item => (
-          <ItemRow key={item.id} item={item} onPress={() => onPick(item.id)} />
+          <StockedItemRow
+            key={item.id}
+            item={item}
+            onPress={() => onPick(item.id)}
+          />
         )}
       />
     );

@@ -8,7 +8,7 @@ import {Badge} from '../ui/Badge';
 import {FigureRow} from '../ui/FigureRow';
 
 /** An item with its stock and cost, for a member who may see them. */
-export function ItemRow({
+export function StockedItemRow({
   item,
   onPress,
 }: {

@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** Finds an item, or adds one. It is a sheet so that the matches have room above a small phone's keyboard. */
-export function ItemPicker({
+export function AddToBillSheet({
   kind,
   items,
   onItem,
