@@ -16,9 +16,9 @@ import {newClerk} from '@test/support/staff';
 
 describe.each(STORES)('on %s', store => {
   const server = serverOn(store);
-  let owner, party, item, cash, entry, sorts;
+  let owner, party, item, entry, sorts;
   beforeEach(async () => {
-    ({owner, party, item, cash, entry, sorts} = await stockedShop(server));
+    ({owner, party, item, entry, sorts} = await stockedShop(server));
   });
   const clerkWith = (...names) =>
     newClerk(

@@ -34,8 +34,10 @@ test('a PDF that never comes is given up, and the next is made', async () => {
     paper('a'),
   );
   const next = makePdf(phoneWith(), paper('b'));
-  await jest.runAllTimersAsync();
-  await expect(stuck).rejects.toThrow('statements.pdfTooSlow');
+  await Promise.all([
+    expect(stuck).rejects.toThrow('statements.pdfTooSlow'),
+    jest.runAllTimersAsync(),
+  ]);
   expect(await next).toEqual({name: 'b'});
 });
 
