@@ -11,5 +11,10 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
 
+// The same goes for an input's `setSelection`.
+Object.assign(HTMLInputElement.prototype, {
+  setSelection: HTMLInputElement.prototype.setSelectionRange,
+});
+
 registerRootComponent(() => <App services={services} />);
 createRoot(document.getElementById('panel') as HTMLElement).render(<Panel />);

@@ -7,6 +7,15 @@ test('an amount typed in Bengali digits is read', async ({phone}) => {
   await phone.sees('Bilal owes you Rs 250');
 });
 
+test('typing into an amount replaces what it held', async ({phone}) => {
+  await addParty(phone, {name: 'Bilal', opening: '3000'});
+  await phone.tap('You got', 'All 3,000');
+  await phone.field('Private note').focus();
+  await phone.field('Amount').focus();
+  await phone.page.keyboard.type('250');
+  await expect(phone.field('Amount')).toHaveValue('250');
+});
+
 test('an ambiguous amount gets a message that names the comma', async ({
   phone,
 }) => {

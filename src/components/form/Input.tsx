@@ -16,7 +16,9 @@ import {SheetStageContext} from '../ui/Sheet';
 import {FieldFrame, type FrameProps} from './FieldFrame';
 
 export interface InputProps
-  extends FrameProps, Omit<TextInputProps, 'style' | 'className'> {
+  extends
+    FrameProps,
+    Omit<TextInputProps, 'style' | 'className' | 'selectTextOnFocus'> {
   ref?: Ref<TextInput>;
   /** Inside the box, before the text. */
   before?: ReactNode;
@@ -25,6 +27,11 @@ export interface InputProps
   large?: boolean;
   /** For a phone number or an address, which read from the left in every language. */
   alwaysLtr?: boolean;
+  /**
+   * Selects the text on focus. On Android `selectTextOnFocus` selects it again when the box
+   * is next laid out, which can be after the first digit: 250 would be typed as 50.
+   */
+  typeOver?: boolean;
 }
 
 export function Input({
@@ -36,6 +43,7 @@ export function Input({
   after,
   large,
   alwaysLtr,
+  typeOver,
   autoFocus,
   ref,
   onFocus,
@@ -80,6 +88,8 @@ export function Input({
           style={[styles.text, large && styles.large, ALIGNED[direction]]}
           onFocus={event => {
             setFocused(true);
+            if (typeOver && props.value)
+              box.current?.setSelection(0, props.value.length);
             onFocus?.(event);
           }}
           onBlur={event => {

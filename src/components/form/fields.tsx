@@ -57,7 +57,7 @@ export function AmountField<Typed extends FieldValues, Read>(
     <LineField
       inputMode="decimal"
       placeholder="0"
-      selectTextOnFocus
+      typeOver
       before={symbol}
       {...props}
     />
@@ -71,7 +71,7 @@ export function QuantityField<Typed extends FieldValues, Read>({
   return (
     <LineField
       inputMode="decimal"
-      selectTextOnFocus
+      typeOver
       after={unit ? <Text tone="muted">{unit}</Text> : null}
       {...props}
     />

@@ -97,7 +97,7 @@ function WalletForm({editing, others, onSaved}: FormProps): ReactNode {
         name="name"
         label={t('common.name')}
         autoCapitalize="words"
-        selectTextOnFocus
+        typeOver
       />
       <AmountField
         control={control}

@@ -115,7 +115,7 @@ export function PartyForm({party, onSaved, onAnother}: Props): ReactNode {
         label={t('parties.creditDays')}
         hint={t('parties.creditDaysHint')}
         inputMode="numeric"
-        selectTextOnFocus
+        typeOver
       />
       {pickingContact && (
         <ContactSheet
