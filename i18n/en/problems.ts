@@ -26,6 +26,8 @@ export const problems = {
   booksAreSafe: 'Your books are safe. Please try again.',
   cannotOpenBooks:
     "Jamabaki couldn't open its storage. Nothing was changed. If trying again doesn't help, restart the phone.",
+  keyLost:
+    "This phone has lost the key to its books. If a restart doesn't help, clear Jamabaki's storage in Settings and sign in again. What was backed up comes back.",
   newerFormat:
     'These books were saved by a newer Jamabaki. Update the app to open them.',
   photoFailed: "That photo couldn't be used. Please try another.",
