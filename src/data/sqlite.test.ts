@@ -45,3 +45,13 @@ test('a read never sees a transaction that is later rolled back', async () => {
   await failing.catch(() => {});
   expect(await read).toEqual([{text: 'kept'}]);
 });
+
+test('closing lets a save that is under way finish', async () => {
+  const db = await connect(sqliteFile(':memory:'), [FIRST]);
+  const saving = db.transaction().execute(async tx => {
+    db.destroy();
+    await new Promise(setImmediate);
+    return notesIn(tx);
+  });
+  expect(await saving).toEqual([{text: 'kept'}]);
+});

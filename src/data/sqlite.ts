@@ -37,23 +37,31 @@ function driverFor(file: SqlConnection): Driver {
   const waiting: (() => void)[] = [];
   let lent = false;
 
+  async function acquireConnection(): Promise<DatabaseConnection> {
+    if (lent) await new Promise<void>(resolve => waiting.push(resolve));
+    lent = true;
+    return connection;
+  }
+
+  async function releaseConnection(): Promise<void> {
+    const next = waiting.shift();
+    if (next) next();
+    else lent = false;
+  }
+
   return {
     init: async () => {},
-    async acquireConnection() {
-      if (lent) await new Promise<void>(resolve => waiting.push(resolve));
-      lent = true;
-      return connection;
-    },
-    async releaseConnection() {
-      const next = waiting.shift();
-      if (next) next();
-      else lent = false;
-    },
+    acquireConnection,
+    releaseConnection,
     beginTransaction: () => run('begin immediate'),
     commitTransaction: () => run('commit'),
     // On a full disk SQLite has already rolled back, and saying so again would hide the real error.
     rollbackTransaction: () => run('rollback').catch(() => {}),
-    destroy: () => file.close(),
+    // Closing waits its turn: on a phone it frees a running query's memory under it.
+    destroy: () =>
+      acquireConnection()
+        .then(() => file.close())
+        .finally(releaseConnection),
   };
 }
 

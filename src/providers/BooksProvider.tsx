@@ -1,6 +1,7 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   useEffect,
+  useId,
   useMemo,
   type PropsWithChildren,
   type ReactNode,
@@ -29,7 +30,8 @@ export function BooksProvider({membership, children}: Props): ReactNode {
     error,
     refetch,
   } = useQuery({
-    queryKey: ['openBooks', membership.member.id],
+    // Books that an earlier mount has closed must not come out of the cache.
+    queryKey: ['openBooks', useId()],
     queryFn: () => openBooks(services, membership),
     structuralSharing: false,
   });

@@ -13,6 +13,8 @@ export function StartUpGate({children}: PropsWithChildren): ReactNode {
   const {isSuccess, error, refetch} = useQuery({
     queryKey: ['startUp'],
     queryFn: () => startUp(services).then(() => true),
+    // Android can mount the app again with its JavaScript still alive, and starting twice would reset the language.
+    gcTime: Infinity,
   });
 
   if (error)
