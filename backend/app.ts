@@ -24,6 +24,10 @@ export async function buildApp(
 ): Promise<FastifyInstance> {
   // Only a proxy on this machine or a private network may say whose request it is.
   const app = fastify({logger, trustProxy: 'loopback, uniquelocal'});
+  // A phone's HTTP cache is not encrypted, and outlives a sign-out.
+  app.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'No such route');

@@ -7,6 +7,17 @@ describe.each(STORES)('on %s', store => {
     expect((await clientOf(server.url, 'made-up').get('/me')).status).toBe(401);
   });
 
+  test.each(['/me', '/members', '/sync/pull'])(
+    'no cache may keep the answer to %s',
+    async path => {
+      const {token} = await server.newOwner();
+      const {headers} = await fetch(server.url + path, {
+        headers: {authorization: `Bearer ${token}`},
+      });
+      expect(headers.get('cache-control')).toBe('no-store');
+    },
+  );
+
   test('a new number has no shop', async () => {
     const newcomer = await server.signedIn();
     expect((await newcomer.get('/me')).body).toMatchObject({

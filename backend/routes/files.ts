@@ -61,10 +61,7 @@ export function fileRoutes(app: FastifyInstance, parts: Parts): void {
       if (!photo) throw new HttpError(404, 'not_found', 'No such file');
       return reply
         .type(mediaTypeOf(storagePath))
-        .headers({
-          'cache-control': 'no-store',
-          'x-content-type-options': 'nosniff',
-        })
+        .header('x-content-type-options', 'nosniff')
         .send(photo);
     },
   );

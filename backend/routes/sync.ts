@@ -64,7 +64,7 @@ export function syncRoutes(app: FastifyInstance, parts: Parts): void {
     },
   );
 
-  app.get('/sync/pull', async (request, reply): Promise<PullAnswer> => {
+  app.get('/sync/pull', async (request): Promise<PullAnswer> => {
     const member = await readerOf(parts, request);
     const query = pullQuery.parse(request.query);
     const log = {db: parts.db, vault: parts.vault, shopId: member.shopId};
@@ -77,7 +77,7 @@ export function syncRoutes(app: FastifyInstance, parts: Parts): void {
       query.receipt,
     );
     const since = page.at(-1)?.revision ?? Math.min(query.since, revision);
-    reply.header('cache-control', 'no-store');
+
     return {
       changes,
       since,

@@ -1,4 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {File, Paths} from 'expo-file-system';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {VisionCamera} from 'react-native-vision-camera';
 
@@ -40,5 +41,11 @@ export const camera: Camera = {
       {mode: 'contain', onlyScaleDown: true},
     );
     return {uri: resized.uri, bytes: resized.size};
+  },
+
+  discard(uri) {
+    const file = new File(uri);
+    // Anything else is the gallery's own, or in a folder that iOS empties itself.
+    if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
   },
 };

@@ -13,6 +13,8 @@ export interface Camera {
   /** Asks for the camera's permission if need be. */
   pick(source: PhotoSource): Promise<{uri: string} | 'cancelled' | 'refused'>;
   resize(uri: string, size: PhotoSize): Promise<{uri: string; bytes: number}>;
+  /** Deletes one of those files. */
+  discard(uri: string): void;
 }
 
 /** The app's own folder of photos. A photo's storage path is its file name, here and on the server. */

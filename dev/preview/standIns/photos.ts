@@ -43,6 +43,8 @@ export const camera: Camera = {
     });
     return {uri: URL.createObjectURL(blob), bytes: blob.size};
   },
+
+  discard: uri => URL.revokeObjectURL(uri),
 };
 
 async function dataUriOf(storagePath: string): Promise<string | null> {

@@ -32,8 +32,10 @@ export async function keepPhoto(
     if (resized.bytes < LIMITS.photoBytes) {
       const storagePath = `${idMaker(randomBytes)()}.${size.format}`;
       await photoFiles.keep(resized.uri, storagePath);
+      camera.discard(uri);
       return storagePath;
     }
+    camera.discard(resized.uri);
   }
   throw new Refusal('problems.photoFailed');
 }
