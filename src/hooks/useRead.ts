@@ -6,6 +6,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
+import {useId} from 'react';
 import type {Books} from '@/data/books';
 import type {Page} from '@/data/entries';
 import {useBooks} from './useBooks';
@@ -54,10 +55,11 @@ function useOptions(
   key: unknown[],
   {enabled = true, keepPrevious}: ReadOptions = {},
 ): SharedOptions {
-  const {memberId} = useBooks();
+  // No two callers share a result, since a covered screen's may be old.
+  const caller = useId();
   const navigation = useNavigation();
   return {
-    queryKey: [BOOKS_KEY, memberId, ...key],
+    queryKey: [BOOKS_KEY, caller, ...key],
     // Otherwise each save would wait for every tab that was ever opened to read its list again.
     enabled: () => enabled && navigation.isFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,

@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 
+import {Keyboard} from 'react-native';
 import {useDialog} from '@/store/dialog';
 import {showFailure} from '@/store/toast';
 
@@ -21,6 +22,8 @@ export function useTask<Args extends unknown[]>(
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
     running.current = true;
+    // A screen that opens next would not know of a keyboard that never went down, and would leave its button under it.
+    Keyboard.dismiss();
     setStarted(true);
     try {
       await work(...args);

@@ -44,8 +44,9 @@ export const camera: Camera = {
   },
 
   discard(uri) {
-    const file = new File(uri);
     // Anything else is the gallery's own, or in a folder that iOS empties itself.
-    if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 };

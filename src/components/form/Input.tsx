@@ -27,10 +27,7 @@ export interface InputProps
   large?: boolean;
   /** For a phone number or an address, which read from the left in every language. */
   alwaysLtr?: boolean;
-  /**
-   * Selects the text on focus. On Android `selectTextOnFocus` selects it again when the box
-   * is next laid out, which can be after the first digit: 250 would be typed as 50.
-   */
+  /** Selects the text on focus, so that typing replaces it. */
   typeOver?: boolean;
 }
 
@@ -81,6 +78,8 @@ export function Input({
         <Box
           ref={box}
           autoFocus={startsFocused && sheetStage !== 'opening'}
+          // Left on, Android selects again when the first digit moves the layout, and 250 is typed as 50.
+          selectTextOnFocus={typeOver && !focused}
           aria-label={label}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent.DEFAULT}
@@ -88,6 +87,7 @@ export function Input({
           style={[styles.text, large && styles.large, ALIGNED[direction]]}
           onFocus={event => {
             setFocused(true);
+            // iOS does not select by itself on a tap.
             if (typeOver && props.value)
               box.current?.setSelection(0, props.value.length);
             onFocus?.(event);

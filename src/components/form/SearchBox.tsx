@@ -1,24 +1,36 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {Pressable} from 'react-native';
 
 import {useWords} from '@/hooks/useWords';
 import {Icon} from '../ui/Icon';
 import {Input, type InputProps} from './Input';
 
-interface Props extends InputProps {
-  value: string;
+interface Props extends Omit<InputProps, 'value'> {
+  defaultValue: string;
   onChangeText(text: string): void;
 }
 
-export function SearchBox(props: Props): ReactNode {
+/** It holds its own text. In a sheet, a value from outside arrives a render late, and a phone would undo each key. */
+export function SearchBox({
+  defaultValue,
+  onChangeText,
+  ...props
+}: Props): ReactNode {
   const t = useWords();
+  const [text, setText] = useState(defaultValue);
+
+  function type(typed: string): void {
+    setText(typed);
+    onChangeText(typed);
+  }
+
   const clear = (
     <Pressable
       role="button"
       aria-label={t('common.clearSearch')}
-      onPress={() => props.onChangeText('')}
+      onPress={() => type('')}
       className="h-11 w-11 items-end justify-center active:opacity-60">
       <Icon glyph={X} tone="muted" />
     </Pressable>
@@ -30,7 +42,9 @@ export function SearchBox(props: Props): ReactNode {
       autoCorrect={false}
       returnKeyType="search"
       before={<Icon glyph={Search} tone="muted" />}
-      after={props.value !== '' && clear}
+      after={text !== '' && clear}
+      value={text}
+      onChangeText={type}
       {...props}
     />
   );

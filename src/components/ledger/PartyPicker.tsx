@@ -58,7 +58,7 @@ export function PartyPicker({
         <SearchSheetBody>
           <SearchBox
             label={t('parties.search')}
-            value={typed}
+            defaultValue={typed}
             onChangeText={setTyped}
           />
           <RowGroup>

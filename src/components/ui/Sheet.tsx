@@ -71,8 +71,8 @@ export function Sheet({
     rendered.current = true;
     return () => {
       rendered.current = false;
-      // Left to close by itself, the sheet stops short if the keyboard moves, and its backdrop stays for good.
-      sheet?.dismiss();
+      // Left to close by itself, the sheet stops short if the keyboard or a finger moves it, and stays for good.
+      sheet?.dismiss({duration: 0});
     };
   }, []);
 

@@ -40,7 +40,7 @@ export function CodeBoxes({code, onChange, error}: Props): ReactNode {
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
+
           // iOS sends no touches to a view that is wholly transparent.
           className="absolute h-full w-full text-transparent opacity-[0.02]"
         />

@@ -64,7 +64,7 @@ export function AddToBillSheet({
           <SearchBox
             autoFocus
             label={t('bills.search')}
-            value={typed}
+            defaultValue={typed}
             onChangeText={setTyped}
           />
           {name === '' && otherWays}

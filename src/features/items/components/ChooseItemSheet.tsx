@@ -43,7 +43,7 @@ export function ChooseItemSheet({onPick, onClose}: Props): ReactNode {
       <SearchSheetBody>
         <SearchBox
           label={t('items.search')}
-          value={typed}
+          defaultValue={typed}
           onChangeText={setTyped}
         />
         <Loaded reading={reading}>{renderMatches}</Loaded>

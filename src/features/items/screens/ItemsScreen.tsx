@@ -73,7 +73,7 @@ export function ItemsScreen(): ReactNode {
       <View className="gap-2 px-5 pb-2">
         <SearchBox
           label={t('items.search')}
-          value={typed}
+          defaultValue={typed}
           onChangeText={setTyped}
         />
         <Chips<Shown>

@@ -83,7 +83,7 @@ export function ContactSheet({onPick, onClose}: Props): ReactNode {
       <>
         <SearchBox
           label={t('parties.search')}
-          value={typed}
+          defaultValue={typed}
           onChangeText={setTyped}
         />
         <FirstMatches

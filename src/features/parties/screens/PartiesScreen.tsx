@@ -86,7 +86,7 @@ export function PartiesScreen({
       <View className="gap-2 px-5 pb-2">
         <SearchBox
           label={t('parties.search')}
-          value={typed}
+          defaultValue={typed}
           onChangeText={setTyped}
         />
         <Chips

@@ -66,7 +66,7 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>): ReactNode {
           autoFocus
           label={t('search.box')}
           maxLength={LIMITS.description}
-          value={typed}
+          defaultValue={typed}
           onChangeText={setTyped}
         />
         <FilterBar filters={filters} onChange={setFilters} />
