@@ -65,16 +65,15 @@ function unpaidOf(balance: Paisa, newestFirst: readonly Posting[]): Posting[] {
   return unpaid.reverse();
 }
 
-/** The part of a balance that the postings within the credit days don't account for. */
+/** The part of a balance that is older than the credit days. `recent` is all that was added to it within them. */
 export function pastDueOf(
   type: PartyType,
   balance: Paisa,
-  notYetDue: readonly Pick<Posting, 'amount'>[],
+  recent: Paisa,
 ): Paisa {
-  if (isAdvance(type, balance)) return 0;
-  const side = Math.sign(balance);
-  const recent = sumOf(notYetDue, ({amount}) => Math.max(amount * side, 0));
-  return balance - side * Math.min(Math.abs(balance), recent);
+  if (isAdvance(type, balance) || Math.abs(recent) >= Math.abs(balance))
+    return 0;
+  return balance - recent;
 }
 
 /** Ages a balance from a party's latest postings, in book order. They may stop at `ageingHorizon`, but `unpaid` is whole only when all are given. */
@@ -84,8 +83,7 @@ export function ageBalance(
   postings: readonly Posting[],
   day: Day,
 ): Ageing {
-  const newestFirst = withOpening(party, postings, day).reverse();
-  const unpaid = unpaidOf(balance, newestFirst);
+  const unpaid = unpaidOf(balance, withOpening(party, postings, day).reverse());
   const aged = unpaid.map(({date, amount}) => ({
     age: daysFromTo(date, day),
     amount,
@@ -93,11 +91,9 @@ export function ageBalance(
   const noOlderThan = (days: number): Paisa =>
     sumOf(aged, part => (part.age <= days ? part.amount : 0));
   const [to30, to60, to90] = BUCKET_ENDS.map(noOlderThan);
-  const earliestNotDue = addDays(day, -party.creditDays);
-  const notYetDue = newestFirst.filter(({date}) => date >= earliestNotDue);
   return {
     buckets: [to30, to60 - to30, to90 - to60, balance - to90],
-    pastDue: pastDueOf(party.type, balance, notYetDue),
+    pastDue: pastDueOf(party.type, balance, noOlderThan(party.creditDays)),
     unpaid,
   };
 }

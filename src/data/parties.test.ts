@@ -55,6 +55,32 @@ test('an old advance is never past due', async () => {
   expect((await shop.accountOf(party)).pastDue).toBe(0);
 });
 
+test('parties are listed by name, whatever its case', async () => {
+  for (const name of ['Zubair', 'ali', 'Kiran']) await shop.addParty(name);
+  const listed = await listParties(shop.books);
+  expect(listed.map(({name}) => name)).toEqual([
+    'ali',
+    'Bilal',
+    'Kiran',
+    'Zubair',
+  ]);
+});
+
+test.each([
+  [30, 0],
+  [31, 300],
+])(
+  'in the list, an entry and an opening balance of %i days ago leave %i past due',
+  async (days, pastDue) => {
+    const ali = await shop.addParty('Ali', {
+      openingBalance: rs(200),
+      openingDate: ago(days).date,
+    });
+    await shop.gave(ali, 100, 'goods', ago(days));
+    expect((await listParties(shop.books))[0].pastDue).toBe(rs(pastDue));
+  },
+);
+
 test('a party who owes something is not deleted', async () => {
   await shop.gave(party, 100);
   await expect(deleteParty(shop.books, party.id)).rejects.toThrow(

@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type RawBuilder} from 'kysely';
 
 import {
   ageBalance,
@@ -8,11 +8,11 @@ import {
 } from '@domain/ageing';
 import {isHidden} from '@domain/balances';
 import type {Day} from '@domain/days';
-import {groupBy} from '@domain/groupBy';
 import type {Paisa} from '@domain/money';
 import type {Party} from '@domain/records';
 import type {Books} from './books';
 import {noLongerThere} from './records';
+import {readByColumn} from './sql';
 import type {Db} from './tables';
 
 export interface PartySummary extends Pick<
@@ -33,60 +33,52 @@ export interface PartyAccount extends Pick<Ageing, 'buckets' | 'pastDue'> {
   balance: Paisa;
 }
 
-const BALANCE = sql<Paisa>`openingBalance + coalesce(partyTotals.amount, 0)`.as(
-  'balance',
-);
+const BALANCE = sql<Paisa>`(openingBalance + coalesce(partyTotals.amount, 0))`;
 
-/** The entries and opening balances that are still within their party's credit days, by party. */
-async function readPostingsNotYetDue(
-  db: Db,
-  today: Day,
-): Promise<Map<string, {amount: Paisa}[]>> {
-  // Left to itself, SQLite reads all of the index by party, which has every column needed.
-  const {rows} = await sql<{partyId: string; amount: Paisa}>`
-    select entries.partyId, partyEffect as amount
-    from entries indexed by entriesInBookOrder cross join parties on parties.id = entries.partyId
-    where date >= date(${today}, -(select max(creditDays) from parties) || ' days')
-      and date >= date(${today}, -creditDays || ' days')
-    union all
-    select id, openingBalance from parties
-    where openingDate <= ${today} and openingDate >= date(${today}, -creditDays || ' days')
-  `.execute(db);
-  return groupBy(rows, row => row.partyId);
+/** What a party's entries and opening balance have added to its balance within its credit days. */
+function addedLately(today: Day): RawBuilder<Paisa> {
+  const firstDay = sql`date(${today}, -creditDays || ' days')`;
+  return sql`iif(${BALANCE} = 0, 0,
+    (select coalesce(sum(partyEffect), 0) from entries
+      where entries.partyId = parties.id and date >= ${firstDay} and sign(partyEffect) = sign(${BALANCE}))
+    + iif(sign(openingBalance) = sign(${BALANCE}) and openingDate between ${firstDay} and ${today}, openingBalance, 0)
+  )`;
 }
 
 /** Every party that is not hidden, by name, with its balance today. */
-export function listParties(books: Books): Promise<PartySummary[]> {
-  const today = books.today();
-  return books.db.connection().execute(async db => {
-    const rows = await db
-      .selectFrom('parties')
-      .leftJoin('partyTotals', 'partyId', 'id')
-      .select([
-        'id',
-        'name',
-        'nameKey',
-        'phone',
-        'type',
-
-        'deletedAt',
-        'lastEntryDate',
-        BALANCE,
-      ])
-      .orderBy('nameKey')
-      .execute();
-    const recent = await readPostingsNotYetDue(db, today);
-
-    const shown = rows.filter(row => !isHidden(row, row.balance));
-    return shown.map((row, at) =>
-      Object.assign(row, {
-        pastDue: pastDueOf(row.type, row.balance, recent.get(row.id) ?? []),
-        sharesName:
-          shown[at - 1]?.nameKey === row.nameKey ||
-          shown[at + 1]?.nameKey === row.nameKey,
-      }),
-    );
-  });
+export async function listParties(books: Books): Promise<PartySummary[]> {
+  const columns = [
+    'id',
+    'name',
+    'nameKey',
+    'phone',
+    'type',
+    'deletedAt',
+    'lastEntryDate',
+  ] as const;
+  const byName = books.db
+    .selectFrom('parties')
+    .leftJoin('partyTotals', 'partyId', 'id')
+    .select([
+      ...columns,
+      BALANCE.as('balance'),
+      addedLately(books.today()).as('recent'),
+    ])
+    .orderBy('nameKey');
+  const rows = await readByColumn(books.db, byName, [
+    ...columns,
+    'balance',
+    'recent',
+  ]);
+  const shown = rows.filter(row => !isHidden(row, row.balance));
+  return shown.map((row, at) =>
+    Object.assign(row, {
+      pastDue: pastDueOf(row.type, row.balance, row.recent),
+      sharesName:
+        shown[at - 1]?.nameKey === row.nameKey ||
+        shown[at + 1]?.nameKey === row.nameKey,
+    }),
+  );
 }
 
 export async function readPartyBalance(
@@ -96,7 +88,7 @@ export async function readPartyBalance(
   const {body, balance} = await db
     .selectFrom('parties')
     .leftJoin('partyTotals', 'partyId', 'id')
-    .select(['body', BALANCE])
+    .select(['body', BALANCE.as('balance')])
     .where('id', '=', partyId)
     .executeTakeFirstOrThrow(noLongerThere);
   return {party: JSON.parse(body), balance};

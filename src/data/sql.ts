@@ -1,4 +1,5 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type Expression, type RawBuilder} from 'kysely';
+import type {Db} from './tables';
 
 /** SQLite binds 32,766 values at most, and no table has more than 16 columns. */
 const ROWS_IN_STATEMENT = 2000;
@@ -18,4 +19,31 @@ export function anyOf<T extends string | number>(
   values: Iterable<T>,
 ): RawBuilder<T> {
   return sql`(select value from json_each(${JSON.stringify([...values])}))`;
+}
+
+/**
+ * Runs a query of thousands of rows. Each column leaves SQLite as one JSON text, which is
+ * quicker than value by value. JSON would round a fraction, so no column may hold one.
+ */
+export async function readByColumn<Row>(
+  db: Db,
+  query: Expression<Row>,
+  columns: (keyof Row & string)[],
+): Promise<Row[]> {
+  const texts = columns.map(
+    name => sql`json_group_array(${sql.ref(name)}) as ${sql.ref(name)}`,
+  );
+  const answer = await sql<
+    Record<keyof Row, string>
+  >`select ${sql.join(texts)} from ${query}`.execute(db);
+
+  const values: unknown[][] = columns.map(name =>
+    JSON.parse(answer.rows[0][name]),
+  );
+  return values[0].map((_, at) => {
+    const row: Record<string, unknown> = {};
+    for (let column = 0; column < columns.length; column++)
+      row[columns[column]] = values[column][at];
+    return row as Row;
+  });
 }

@@ -8,8 +8,11 @@ async function stallEnded(): Promise<void> {
     await new Promise<void>(resolve => setTimeout(resolve, 100));
 }
 
-function withoutName(row: object): object {
-  return 'name' in row ? {...row, name: null} : row;
+/** The party list comes as one row, with each column as a JSON list. */
+function withoutNames(row: object): object {
+  if (!('name' in row && 'nameKey' in row)) return row;
+  const names: unknown[] = JSON.parse(String(row.name));
+  return {...row, name: JSON.stringify(names.fill(null))};
 }
 
 /** expo-sqlite's browser build, which keeps the books over a reload but can't encrypt them. */
@@ -25,7 +28,7 @@ export async function openDatabase(name: string): Promise<SqlConnection> {
         await stallEnded();
       }
       const rows = await db.getAllAsync<object>(sql, values);
-      return namesGarbled ? rows.map(withoutName) : rows;
+      return namesGarbled ? rows.map(withoutNames) : rows;
     },
     close: () => db.closeAsync(),
   };
