@@ -11,6 +11,7 @@ module.exports = {
     [
       'module-resolver',
       {
+        extensions: ['.ts', '.tsx'],
         alias: {
           '@': folder('src'),
           '@documents': folder('documents'),

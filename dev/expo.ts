@@ -16,7 +16,6 @@ export function runExpo(
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       BROWSER: 'none',
       ...env,
     },
