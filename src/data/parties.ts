@@ -12,7 +12,7 @@ import type {Paisa} from '@domain/money';
 import type {Party} from '@domain/records';
 import type {Books} from './books';
 import {noLongerThere} from './records';
-import {readByColumn} from './sql';
+import {readColumns} from './sql';
 import type {Db} from './tables';
 
 export interface PartySummary extends Pick<
@@ -37,7 +37,7 @@ const BALANCE = sql<Paisa>`(openingBalance + coalesce(partyTotals.amount, 0))`;
 
 /** What a party's entries and opening balance have added to its balance within its credit days. */
 function addedLately(today: Day): RawBuilder<Paisa> {
-  const firstDay = sql`date(${today}, -creditDays || ' days')`;
+  const firstDay = sql`date(julianday(${today}) - creditDays)`;
   return sql`iif(${BALANCE} = 0, 0,
     (select coalesce(sum(partyEffect), 0) from entries
       where entries.partyId = parties.id and date >= ${firstDay} and sign(partyEffect) = sign(${BALANCE}))
@@ -65,20 +65,33 @@ export async function listParties(books: Books): Promise<PartySummary[]> {
       addedLately(books.today()).as('recent'),
     ])
     .orderBy('nameKey');
-  const rows = await readByColumn(books.db, byName, [
+  const all = await readColumns(books.db, byName, [
     ...columns,
     'balance',
     'recent',
   ]);
-  const shown = rows.filter(row => !isHidden(row, row.balance));
-  return shown.map((row, at) =>
-    Object.assign(row, {
-      pastDue: pastDueOf(row.type, row.balance, row.recent),
-      sharesName:
-        shown[at - 1]?.nameKey === row.nameKey ||
-        shown[at + 1]?.nameKey === row.nameKey,
-    }),
-  );
+
+  const shown = all.id
+    .map((id, at) => ({
+      id,
+      name: all.name[at],
+      nameKey: all.nameKey[at],
+      phone: all.phone[at],
+      type: all.type[at],
+      deletedAt: all.deletedAt[at],
+      lastEntryDate: all.lastEntryDate[at],
+      balance: all.balance[at],
+      pastDue: pastDueOf(all.type[at], all.balance[at], all.recent[at]),
+      sharesName: false,
+    }))
+    .filter(party => !isHidden(party, party.balance));
+  for (let at = 1; at < shown.length; at++) {
+    if (shown[at - 1].nameKey === shown[at].nameKey) {
+      shown[at - 1].sharesName = true;
+      shown[at].sharesName = true;
+    }
+  }
+  return shown;
 }
 
 export async function readPartyBalance(

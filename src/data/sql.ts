@@ -25,25 +25,17 @@ export function anyOf<T extends string | number>(
  * Runs a query of thousands of rows. Each column leaves SQLite as one JSON text, which is
  * quicker than value by value. JSON would round a fraction, so no column may hold one.
  */
-export async function readByColumn<Row>(
+export async function readColumns<Row, Name extends keyof Row & string>(
   db: Db,
   query: Expression<Row>,
-  columns: (keyof Row & string)[],
-): Promise<Row[]> {
-  const texts = columns.map(
+  names: Name[],
+): Promise<{[Column in Name]: Row[Column][]}> {
+  const texts = names.map(
     name => sql`json_group_array(${sql.ref(name)}) as ${sql.ref(name)}`,
   );
-  const answer = await sql<
-    Record<keyof Row, string>
+  const {rows} = await sql<
+    Record<Name, string>
   >`select ${sql.join(texts)} from ${query}`.execute(db);
-
-  const values: unknown[][] = columns.map(name =>
-    JSON.parse(answer.rows[0][name]),
-  );
-  return values[0].map((_, at) => {
-    const row: Record<string, unknown> = {};
-    for (let column = 0; column < columns.length; column++)
-      row[columns[column]] = values[column][at];
-    return row as Row;
-  });
+  const columns = names.map(name => [name, JSON.parse(rows[0][name])]);
+  return Object.fromEntries(columns);
 }
