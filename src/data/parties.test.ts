@@ -81,6 +81,18 @@ test.each([
   },
 );
 
+test('both of two parties with one name are marked as sharing it', async () => {
+  for (const name of ['bilal', 'Kiran']) await shop.addParty(name);
+  const listed = await listParties(shop.books);
+  expect(listed.map(({sharesName}) => sharesName)).toEqual([true, true, false]);
+});
+
+test('a name is not shared with a deleted party', async () => {
+  await deleteParty(shop.books, party.id);
+  await shop.addParty('Bilal');
+  expect(await listParties(shop.books)).toMatchObject([{sharesName: false}]);
+});
+
 test('a party who owes something is not deleted', async () => {
   await shop.gave(party, 100);
   await expect(deleteParty(shop.books, party.id)).rejects.toThrow(
