@@ -1,5 +1,4 @@
-import type {Day} from '@domain/days';
-import {addDays} from '@domain/days';
+import {addDays, type Day} from '@domain/days';
 import {sumOf} from '@domain/decimals';
 import type {Paisa} from '@domain/money';
 import type {NamedEntry} from '@domain/records';
