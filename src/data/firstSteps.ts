@@ -14,6 +14,19 @@ export interface FirstSteps {
   hasSharedStatement: boolean;
 }
 
+export async function readAnyCustomerId({
+  db,
+}: Pick<Books, 'db'>): Promise<string | null> {
+  const customer = await db
+    .selectFrom('parties')
+    .select('id')
+    .where('type', '=', 'customer')
+    .where('deletedAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return customer?.id ?? null;
+}
+
 /** How far a new shop has got. Null once it has done all three, is under way, or has hidden them. */
 export async function readFirstSteps({db}: Books): Promise<FirstSteps | null> {
   const entries = await db
@@ -24,15 +37,8 @@ export async function readFirstSteps({db}: Books): Promise<FirstSteps | null> {
   if (entries.length > ENTRIES_IN_NEW_BOOK || (await readValue(db, HIDDEN_KEY)))
     return null;
 
-  const customer = await db
-    .selectFrom('parties')
-    .select('id')
-    .where('type', '=', 'customer')
-    .where('deletedAt', 'is', null)
-    .limit(1)
-    .executeTakeFirst();
   const steps = {
-    customerId: customer?.id ?? null,
+    customerId: await readAnyCustomerId({db}),
     hasSold: entries.some(entry => entry.kind === 'sale'),
     hasSharedStatement:
       Object.keys(await readSharedStatements({db})).length > 0,

@@ -12,7 +12,11 @@ import {Icon, type Glyph} from '@/components/ui/Icon';
 import {MenuRow} from '@/components/ui/MenuRow';
 import {SectionTitle} from '@/components/ui/SectionTitle';
 import {TextButton} from '@/components/ui/TextButton';
-import {hideFirstSteps, type FirstSteps as Progress} from '@/data/firstSteps';
+import {
+  hideFirstSteps,
+  readAnyCustomerId,
+  type FirstSteps as Progress,
+} from '@/data/firstSteps';
 import {useBooks} from '@/hooks/useBooks';
 import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
@@ -32,6 +36,12 @@ export function FirstSteps({
   const {navigate} = useNavigation();
   const hiding = useTask(() => hideFirstSteps(books).then(onHidden));
   const addCustomer = (): void => navigate('PartyForm', {type: 'customer'});
+  // Home may not have caught up yet with a customer who was just added.
+  const openingStatement = useTask(async () => {
+    const partyId = await readAnyCustomerId(books);
+    if (partyId) navigate('Statement', {partyId});
+    else addCustomer();
+  });
   return (
     <>
       <SectionTitle title={t('home.firstSteps')}>
@@ -54,11 +64,7 @@ export function FirstSteps({
           name="statement"
           icon={Send}
           done={hasSharedStatement}
-          onPress={
-            customerId
-              ? () => navigate('Statement', {partyId: customerId})
-              : addCustomer
-          }
+          onPress={openingStatement.run}
         />
       </RowGroup>
     </>
