@@ -17,7 +17,7 @@ function withoutNames(row: object): object {
 
 /** expo-sqlite's browser build, which keeps the books over a reload but can't encrypt them. */
 export async function openDatabase(name: string): Promise<SqlConnection> {
-  const db = await openDatabaseAsync(name);
+  const db = await openDatabaseAsync(name, {useNewConnection: true});
   return {
     async query(sql, values) {
       const {diskFull, readsFail, namesGarbled} = useSwitches.getState();
