@@ -1,3 +1,4 @@
+import {fetchMe} from '@/api/account';
 import {createApi, type Api} from '@/api/client';
 import type {Phone} from './Phone';
 
@@ -5,6 +6,11 @@ import type {Phone} from './Phone';
 export async function apiOf(phone: Phone): Promise<Api> {
   const token = await phone.page.evaluate(() => localStorage.getItem('token'));
   return createApi(phone.server.url, token);
+}
+
+/** The number that a phone is signed in with. */
+export async function numberOf(phone: Phone): Promise<string> {
+  return (await fetchMe(await apiOf(phone))).phone;
 }
 
 /** From a party's screen, where it also ends: changes the amount of their latest "You gave". */

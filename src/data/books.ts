@@ -1,9 +1,10 @@
 import {dayAt, type Day} from '@domain/days';
 import type {Member, Membership} from '@domain/members';
+import type {Shop} from '@domain/records';
 import type {OpenDatabase} from '@/services/database';
 import {idMaker} from './ids';
 import {BOOK_MIGRATIONS} from './migrations';
-import {connect} from './sqlite';
+import {connect, prepareOrClose} from './sqlite';
 import {storeRecords} from './store/storeRecords';
 import type {BookTables, Db} from './tables';
 
@@ -28,22 +29,34 @@ export interface BookServices {
   randomBytes(count: number): Uint8Array;
 }
 
+async function storeShopIfNew(db: Db, shop: Shop): Promise<void> {
+  if (await db.selectFrom('shops').select('id').executeTakeFirst()) return;
+  await db
+    .transaction()
+    .execute(tx =>
+      storeRecords(tx, [{table: 'shops', record: shop}], shop.timeZone),
+    );
+}
+
+/** Books that are closing can still hold their file's lock, so the next to open wait for this. */
+let closing: Promise<unknown> = Promise.resolve();
+
+/** Closes books that nobody waits for, even if they are still opening. */
+export function abandonBooks(opening: Promise<Books>): void {
+  closing = Promise.allSettled([closing, opening.then(({db}) => db.destroy())]);
+}
+
 /** Each member has a file of their own, so signing out loses nothing and the next number sees none of it. */
 export async function openBooks(
   {openDatabase, now, randomBytes}: BookServices,
   {member, shop, billLetter}: Membership,
 ): Promise<Books> {
+  await closing;
   const db = await connect<BookTables>(
     await openDatabase(`books-${member.id}.db`),
     BOOK_MIGRATIONS,
   );
-  const isNew = !(await db.selectFrom('shops').select('id').executeTakeFirst());
-  if (isNew)
-    await db
-      .transaction()
-      .execute(tx =>
-        storeRecords(tx, [{table: 'shops', record: shop}], shop.timeZone),
-      );
+  await prepareOrClose(db, () => storeShopIfNew(db, shop));
 
   return {
     db,

@@ -84,6 +84,19 @@ async function migrate<T>(
   }
 }
 
+/** Does the first work on a newly opened database. A failure closes it, so that it can be opened again. */
+export async function prepareOrClose<T>(
+  db: Kysely<T>,
+  prepare: () => Promise<void>,
+): Promise<void> {
+  try {
+    await prepare();
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
 /** Gives typed SQL on a file, brought up to the newest format. */
 export async function connect<T>(
   file: SqlConnection,
@@ -97,7 +110,7 @@ export async function connect<T>(
       createQueryCompiler: () => new SqliteQueryCompiler(),
     },
   });
-  try {
+  await prepareOrClose(db, async () => {
     await sql`pragma journal_mode = wal`.execute(db);
     // A sale that was acknowledged must outlive a flat battery.
     await sql`pragma synchronous = full`.execute(db);
@@ -105,9 +118,6 @@ export async function connect<T>(
     await sql`pragma cache_size = -32000`.execute(db);
     await sql`pragma temp_store = memory`.execute(db);
     await migrate(db, migrations);
-    return db;
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
+  });
+  return db;
 }

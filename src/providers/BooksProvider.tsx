@@ -1,7 +1,6 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   useEffect,
-  useId,
   useMemo,
   type PropsWithChildren,
   type ReactNode,
@@ -12,41 +11,24 @@ import {formatFor} from '@i18n/format';
 import {messageFor} from '@i18n/refusal';
 import {FailurePage} from '@/components/ui/FailurePage';
 import {Splash} from '@/components/ui/Splash';
-import {openBooks, type Books} from '@/data/books';
+import type {Books} from '@/data/books';
 import {readRecord} from '@/data/records';
 import {OpenShopContext} from '@/hooks/useBooks';
 import {BOOKS_KEY, refreshReads} from '@/hooks/useRead';
-import {useServices} from '@/hooks/useServices';
 import {useToday} from '@/hooks/useToday';
 import {useLanguage} from '@/hooks/useWords';
+import {useOpenedBooks} from './useOpenedBooks';
 
 type Props = PropsWithChildren<{membership: Membership}>;
 
 /** Opens a member's books for the screens inside it, and closes them after. */
 export function BooksProvider({membership, children}: Props): ReactNode {
-  const services = useServices();
-  const {
-    data: books,
-    error,
-    refetch,
-  } = useQuery({
-    // Books that an earlier mount has closed must not come out of the cache.
-    queryKey: ['openBooks', useId()],
-    queryFn: () => openBooks(services, membership),
-    structuralSharing: false,
-  });
-
-  useEffect(() => {
-    return () => {
-      books?.db.destroy();
-    };
-  }, [books]);
-
+  const {books, error, retry} = useOpenedBooks(membership);
   if (error)
     return (
       <FailurePage
         message={messageFor(error, 'problems.cannotOpenBooks')}
-        onRetry={refetch}
+        onRetry={retry}
       />
     );
   if (!books) return <Splash />;
@@ -68,7 +50,8 @@ function OpenShopProvider({
   const {data: shop} = useQuery({
     queryKey: [BOOKS_KEY, books.memberId, 'shop'],
     queryFn: () => readRecord(books.db, 'shops', books.shopId),
-    throwOnError: true,
+    // Once screens are open, throwing would close them all, with whatever was typed.
+    throwOnError: (_error, query) => query.state.data === undefined,
   });
 
   useEffect(() => {

@@ -2,14 +2,22 @@ import type {StoreApi} from 'zustand';
 
 import {readValue, writeValue} from '@/data/keptValues';
 import type {PhoneDb} from '@/data/phoneDb';
+import {showFailure} from './toast';
 
-/** Fills a store from the phone's database, and writes it back whenever it changes. */
-export async function keepStore<T>(
+/** Gives a store what the phone's database has kept of it. */
+export async function fillStore<T>(
   db: PhoneDb,
   key: string,
   store: StoreApi<T>,
-  onFailure: (error: unknown) => void,
 ): Promise<void> {
   store.setState((await readValue<Partial<T>>(db, key)) ?? {});
-  store.subscribe(state => writeValue(db, key, state).catch(onFailure));
+}
+
+/** Writes a store to the phone's database whenever it changes. */
+export function keepStore<T>(
+  db: PhoneDb,
+  key: string,
+  store: StoreApi<T>,
+): void {
+  store.subscribe(state => writeValue(db, key, state).catch(showFailure));
 }

@@ -1,10 +1,10 @@
 import {LANGUAGES, type Language} from '@domain/languages';
 import {openPhoneDb} from '@/data/phoneDb';
+import {prepareOrClose} from '@/data/sqlite';
 import type {Services} from '@/services';
-import {keepStore} from './keepStore';
+import {fillStore, keepStore} from './keepStore';
 import {resumeSession, useSession} from './session';
 import {useSettings} from './settings';
-import {showFailure} from './toast';
 
 function isLanguage(code: string): code is Language {
   return LANGUAGES.some(language => language === code);
@@ -17,7 +17,11 @@ export async function startUp(services: Services): Promise<void> {
   });
   const token = await services.token.read();
   const db = await openPhoneDb(services.openDatabase);
-  await keepStore(db, 'settings', useSettings, showFailure);
-  await keepStore(db, 'session', useSession, showFailure);
+  await prepareOrClose(db, async () => {
+    await fillStore(db, 'settings', useSettings);
+    await fillStore(db, 'session', useSession);
+  });
+  keepStore(db, 'settings', useSettings);
+  keepStore(db, 'session', useSession);
   resumeSession(token);
 }

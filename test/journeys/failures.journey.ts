@@ -1,4 +1,5 @@
 import {addDealing, addParty} from '@dev/driver/parties';
+import {numberOf} from '@dev/driver/sync';
 import {test} from '@test/support/journey';
 
 test.beforeEach(async ({phone}) => {
@@ -27,4 +28,37 @@ test('after a read fails, Retry shows the list', async ({phone}) => {
   await phone.set({readsFail: false});
   await phone.tap('Retry');
   await phone.sees('Rs 2,000 owes you');
+});
+
+test('a read that fails at midnight leaves the app open', async ({phone}) => {
+  await phone.set({airplane: true, readsFail: true});
+  await phone.setDay('2099-01-01');
+  await phone.sees("This didn't open");
+  await phone.set({readsFail: false});
+  await phone.tap('Parties');
+  await phone.sees('Rs 2,000 owes you');
+});
+
+test('after a read fails at the start, Try again opens the app', async ({
+  phone,
+}) => {
+  await phone.set({readsFail: true});
+  await phone.restart();
+  await phone.sees('Something went wrong');
+  await phone.set({readsFail: false});
+  await phone.tap('Try again');
+  await phone.sees('Receivable Rs 2,000');
+});
+
+test('after a read fails on signing in, Try again opens the books', async ({
+  phone,
+}) => {
+  const number = await numberOf(phone);
+  await phone.tap('More', 'Sign out…', 'Sign out');
+  await phone.set({readsFail: true});
+  await phone.signIn(number);
+  await phone.sees('Something went wrong');
+  await phone.set({readsFail: false});
+  await phone.tap('Try again');
+  await phone.sees('Receivable Rs 2,000');
 });

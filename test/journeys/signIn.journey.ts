@@ -1,4 +1,5 @@
 import {addDealing, addParty} from '@dev/driver/parties';
+import {numberOf} from '@dev/driver/sync';
 import {test} from '@test/support/journey';
 import {newNumber} from '@test/support/numbers';
 
@@ -69,6 +70,20 @@ test('signing out and in again keeps the books', async ({newPhone}) => {
   await phone.tap('Back', 'More', 'Sign out…', 'Sign out');
   await phone.signIn(number);
   await phone.sees('Receivable Rs 350');
+});
+
+test('signing in again waits for books that are slow to close', async ({
+  phone,
+}) => {
+  const number = await numberOf(phone);
+  await addParty(phone, {name: 'Bilal', opening: '3000'});
+  await phone.sees('Bilal owes you');
+  await phone.set({readsStall: true});
+  await phone.tap('Back', 'More', 'Sign out…', 'Sign out');
+  await phone.signIn(number);
+  await phone.doesNotSee('Enter the code');
+  await phone.set({readsStall: false});
+  await phone.sees('Receivable Rs 3,000');
 });
 
 test("another number on the same phone sees none of the first shop's books", async ({

@@ -1,11 +1,16 @@
 import {addDealing, addParty, openParty} from '@dev/driver/parties';
 import {addClerk} from '@dev/driver/staff';
-import {apiOf, cutRestoreAfter, editLatestGave} from '@dev/driver/sync';
+import {
+  apiOf,
+  cutRestoreAfter,
+  editLatestGave,
+  numberOf,
+} from '@dev/driver/sync';
 import {SELL_ONLY} from '@domain/members';
 import {expect, test} from '@test/support/journey';
 import {logoPng} from '@test/support/logoPng';
 import {newNumber} from '@test/support/numbers';
-import {endSession, fetchMe} from '@/api/account';
+import {endSession} from '@/api/account';
 import {changeMember, removeMember} from '@/api/staff';
 
 const HOUR = 3_600_000;
@@ -16,10 +21,6 @@ async function totalsOnServer(phone) {
   return data.changes
     .filter(change => change.table === 'entries')
     .map(change => change.record.total / 100);
-}
-
-async function numberOf(phone) {
-  return (await fetchMe(await apiOf(phone))).phone;
 }
 
 async function addBilal(phone) {

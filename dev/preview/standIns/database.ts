@@ -15,9 +15,14 @@ function withoutNames(row: object): object {
   return {...row, name: JSON.stringify(names.fill(null))};
 }
 
+const openFiles = new Set<string>();
+
 /** expo-sqlite's browser build, which keeps the books over a reload but can't encrypt them. */
 export async function openDatabase(name: string): Promise<SqlConnection> {
+  // That build takes no locks. A phone's does, and may refuse a second connection.
+  if (openFiles.has(name)) throw new Error('database is locked');
   const db = await openDatabaseAsync(name, {useNewConnection: true});
+  openFiles.add(name);
   return {
     async query(sql, values) {
       const {diskFull, readsFail, namesGarbled} = useSwitches.getState();
@@ -30,6 +35,9 @@ export async function openDatabase(name: string): Promise<SqlConnection> {
       const rows = await db.getAllAsync<object>(sql, values);
       return namesGarbled ? rows.map(withoutNames) : rows;
     },
-    close: () => db.closeAsync(),
+    async close() {
+      await db.closeAsync();
+      openFiles.delete(name);
+    },
   };
 }
