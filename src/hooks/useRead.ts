@@ -3,10 +3,11 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
-
 import {useId} from 'react';
+
 import type {Books} from '@/data/books';
 import type {Page} from '@/data/entries';
 import {useBooks} from './useBooks';
@@ -87,18 +88,24 @@ export function usePagedRead<Row, Cursor>(
   options?: ReadOptions,
 ): PagedReading<Row> {
   const books = useBooks();
-  const {data, error, refetch, fetchNextPage} = useInfiniteQuery({
-    ...useOptions(key, options),
+  const queries = useQueryClient();
+  const shared = useOptions(key, options);
+  const {data, error, refetch, hasNextPage, fetchNextPage} = useInfiniteQuery({
+    ...shared,
     queryFn: ({pageParam}) => read(books, pageParam as Cursor | undefined),
     initialPageParam: undefined as Cursor | undefined,
     getNextPageParam: page => page.next,
     select: allRows<Row>,
   });
-  // Reading on must not cancel a refresh, or the rows above would keep their old balances.
-  return {
-    data,
-    error,
-    refetch,
-    readMore: () => fetchNextPage({cancelRefetch: false}),
-  };
+  const isOld = (): boolean | undefined =>
+    queries.getQueryState(shared.queryKey)?.isInvalidated;
+
+  // A further page marks the rows above it as up to date, so they must be so first.
+  async function readMore(): Promise<void> {
+    if (error || !hasNextPage) return;
+    if (isOld()) await refetch({cancelRefetch: false});
+    if (!isOld()) await fetchNextPage({cancelRefetch: false});
+  }
+
+  return {data, error, refetch, readMore};
 }

@@ -1,5 +1,8 @@
 import {addParty} from '@dev/driver/parties';
+import {serveBooks} from '@dev/servedBooks';
 import {expect, test} from '@test/support/journey';
+import {newNumber} from '@test/support/numbers';
+import {openShop, rs} from '@test/support/shop';
 
 async function addAndReturn(phone, party) {
   await addParty(phone, party);
@@ -35,7 +38,9 @@ test('a contact saved with a 0 after the country code is called without it', asy
     'Save',
     'Call',
   );
-  expect(await phone.happenings()).toEqual([{what: 'Dialled +923012345678'}]);
+  await expect
+    .poll(() => phone.happenings())
+    .toEqual([{what: 'Dialled +923012345678'}]);
 });
 
 test('with contacts refused, the number can be typed', async ({phone}) => {
@@ -103,4 +108,28 @@ test('a party with nothing due can be deleted', async ({phone}) => {
   await phone.sees('Delete Bilal?');
   await phone.tap('Delete');
   await phone.sees('Add your first customer');
+});
+
+test('a timeline of several pages scrolls back to its opening balance', async ({
+  server,
+  newPhone,
+}) => {
+  const shop = await openShop();
+  const bilal = await shop.addParty('Bilal', {
+    openingBalance: rs(700),
+    openingDate: '2026-12-01',
+  });
+  for (let count = 0; count < 110; count++) await shop.gave(bilal, 10);
+  const number = newNumber();
+  await serveBooks(server, shop.books, number);
+  const phone = await newPhone();
+  await phone.signIn(number);
+  await phone.tap('Parties', 'Bilal…');
+  await phone.sees('Rs 10 Owes 1,800');
+
+  await phone.page.mouse.move(180, 450);
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 5000);
+    expect(await phone.words()).toContain('Rs 700 Owes 700');
+  }).toPass();
 });

@@ -2,7 +2,6 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Phone from 'lucide-react-native/icons/phone';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 
@@ -15,12 +14,10 @@ import {readPartyAccount, type PartyAccount} from '@/data/parties';
 import {readTimeline, type TimelineCursor} from '@/data/timeline';
 import {useCan, useFormat} from '@/hooks/useBooks';
 import {usePagedRead, useRead} from '@/hooks/useRead';
-import {useServices} from '@/hooks/useServices';
-import {useTask} from '@/hooks/useTask';
 import {useWords} from '@/hooks/useWords';
 import type {ScreenProps} from '@/navigation/routes';
-import {showFailure} from '@/store/toast';
 import {BalanceCard} from '../components/BalanceCard';
+import {CallButton} from '../components/CallButton';
 import {PartyActions} from '../components/PartyActions';
 import {PartyMenu} from '../components/PartyMenu';
 import {TimelineStep} from '../components/TimelineStep';
@@ -40,9 +37,6 @@ export function PartyScreen({
   const timeline = usePagedRead(
     ['timeline', partyId],
     (books, cursor?: TimelineCursor) => readTimeline(books, partyId, cursor),
-  );
-  const calling = useTask(useServices().dial, error =>
-    showFailure(error, 'parties.callFailed'),
   );
 
   const gaveAndGot = can('collect') && (
@@ -76,13 +70,7 @@ export function PartyScreen({
         subtitle={phone ? format.phone(phone) : t(`ledger.${type}`)}
         actions={
           <>
-            {phone !== null && (
-              <IconButton
-                icon={Phone}
-                label={t('parties.call')}
-                onPress={() => calling.run(phone)}
-              />
-            )}
+            {phone !== null && <CallButton partyId={partyId} />}
             {can('manageParties') && (
               <IconButton
                 icon={EllipsisVertical}

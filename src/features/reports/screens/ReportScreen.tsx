@@ -6,6 +6,7 @@ import {
 import FileText from 'lucide-react-native/icons/file-text';
 import {useMemo, useState, type ReactNode} from 'react';
 
+import {reportView} from '@documents/reports';
 import {reportPaper} from '@documents/reports/paper';
 import type {Listing, ListingRow, ReportView} from '@documents/reports/view';
 import type {Period} from '@domain/days';
@@ -19,6 +20,7 @@ import {Card, DarkCard} from '@/components/ui/Card';
 import {List} from '@/components/ui/List';
 import {Screen} from '@/components/ui/Screen';
 import {SectionTitle} from '@/components/ui/SectionTitle';
+import {readReport} from '@/data/reports';
 import {useCan, useOpenShop} from '@/hooks/useBooks';
 import {useServices} from '@/hooks/useServices';
 import {useWording} from '@/hooks/useWording';
@@ -56,7 +58,7 @@ function ReportScreen({
   const can = useCan();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const {shop, today} = useOpenShop();
+  const {books, shop, today} = useOpenShop();
   const {photoFiles} = useServices();
   const statements = useStatementSharing();
   const [moves, setMoves] = useState<AskedMoves | null>(null);
@@ -64,9 +66,9 @@ function ReportScreen({
   const reading = useReport(name, period);
   const view = reading.error ? undefined : reading.data;
   const lines = useMemo(() => view && linesOf(view), [view]);
-  const pdf = usePdf(async (shown: ReportView) => ({
+  const pdf = usePdf(async () => ({
     paper: reportPaper(
-      shown,
+      reportView(await readReport(books, name, period), wording),
       {shop, today, logo: await readLogo(photoFiles, shop)},
       wording,
     ),
@@ -124,7 +126,7 @@ function ReportScreen({
       icon={FileText}
       label={t('reports.exportPdf')}
       busy={pdf.busy}
-      onPress={() => pdf.run(view)}
+      onPress={pdf.run}
     />
   );
 
