@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
-
 import {Keyboard} from 'react-native';
+
 import {useDialog} from '@/store/dialog';
-import {showFailure} from '@/store/toast';
+import {clearFailure, showFailure} from '@/store/toast';
 
 export interface Task<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
@@ -24,6 +24,7 @@ export function useTask<Args extends unknown[]>(
     running.current = true;
     // A screen that opens next would not know of a keyboard that never went down, and would leave its button under it.
     Keyboard.dismiss();
+    clearFailure();
     setStarted(true);
     try {
       await work(...args);

@@ -17,6 +17,12 @@ export function showDone(text: string): void {
   useToast.setState({toast: {text, tone: 'done'}});
 }
 
+/** Takes a failure's toast away, where it would seem to be about what comes next. */
+export function clearFailure(): void {
+  if (useToast.getState().toast?.tone === 'failed')
+    useToast.setState({toast: null});
+}
+
 export function showFailure(
   error: unknown,
   otherwise: MessageKey = 'problems.saveFailed',

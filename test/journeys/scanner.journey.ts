@@ -103,6 +103,17 @@ test("a retaken photo that can't be read says so, and keeps the form", async ({
   await phone.sees('Rs 750', 'Photos');
 });
 
+test('a good photo takes away the message about the one before it', async ({
+  phone,
+}) => {
+  await phone.tap('Scan bill');
+  await phone.pickPhoto('Choose from gallery', Buffer.from('not a picture'));
+  await phone.sees("That photo couldn't be used.");
+  await phone.pickPhoto('Choose from gallery', await photograph(phone));
+  await phone.sees('What is this paper?');
+  expect(await phone.words()).not.toContain("That photo couldn't be used.");
+});
+
 test('a scan on a full phone says so, and is saved once there is room', async ({
   phone,
 }) => {
