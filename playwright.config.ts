@@ -8,7 +8,8 @@ export default defineConfig({
   tsconfig: 'tsconfig.json',
   globalSetup: './test/support/buildPreview.ts',
   fullyParallel: true,
-  workers: '100%',
+  // More than one a core, since a journey spends much of its time waiting for sync and animations.
+  workers: '150%',
   timeout: 120_000,
   expect: {timeout: 20_000},
   reporter: 'list',
