@@ -16,7 +16,17 @@ const saving: Tour = async ({phone, t, draw, drawAsItIs}) => {
   await phone.tap(t('common.save'));
   await phone.sees(t('ledger.youGave'));
   await drawAsItIs('saved');
-  await phone.tap(t('common.back'));
+};
+
+const readingUnderASheet: Tour = async ({phone, t, draw}) => {
+  await phone.tap(t('ledger.youGot'));
+  await phone.type(t('common.amount'), '250');
+  await phone.set({readsFail: true});
+  await phone.setDay('2099-01-01');
+  await phone.sees(t('problems.loadFailedTitle'));
+  await draw('sheet-read-failed');
+  await phone.set({readsFail: false, clockOffset: 0});
+  await phone.tap(t('common.retry'), t('common.save'), t('common.back'));
 };
 
 const reading: Tour = async ({phone, t, draw, drawAsItIs}) => {
@@ -40,5 +50,5 @@ const reading: Tour = async ({phone, t, draw, drawAsItIs}) => {
 export const tour: Tour = async stage => {
   await stage.phone.signIn(LOGINS.newNumber.phone);
   await stage.phone.setUpShop('Karim Kiryana');
-  for (const part of [saving, reading]) await part(stage);
+  for (const part of [saving, readingUnderASheet, reading]) await part(stage);
 };

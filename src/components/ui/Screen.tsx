@@ -71,11 +71,21 @@ export function LoadedScreen<T>({
   reading,
   children,
 }: LoadedProps<T>): ReactNode {
-  if (!reading.error && reading.data !== undefined)
-    return children(reading.data);
-  return (
+  const {data, error} = reading;
+  const pending = (
     <Screen title="">
       <Pending reading={reading} />
     </Screen>
+  );
+  if (data === undefined) return pending;
+
+  return (
+    <>
+      {/* A failed read hides the old figures, but a form must keep what was typed. */}
+      <View style={{flex: 1, display: error ? 'none' : 'flex'}}>
+        {children(data)}
+      </View>
+      {error ? pending : null}
+    </>
   );
 }

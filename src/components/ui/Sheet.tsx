@@ -184,11 +184,22 @@ export function LoadedSheet<T>({
   children,
 }: LoadedProps<T> & Pick<Props, 'onClose'>): ReactNode {
   const t = useWords();
-  if (!reading.error)
-    return reading.data === undefined ? null : children(reading.data);
+  // The last data is held, so that the form and its typing wait under a failure.
+  const [data, setData] = useState(reading.data);
+  if (reading.data !== undefined && reading.data !== data)
+    setData(reading.data);
+
   return (
-    <Sheet title={t('problems.crashTitle')} onClose={onClose}>
-      <Pending reading={reading} />
-    </Sheet>
+    <>
+      {data !== undefined && children(data)}
+      {reading.error ? (
+        <Sheet
+          title={t('problems.crashTitle')}
+          unsaved={data !== undefined}
+          onClose={onClose}>
+          <Pending reading={reading} />
+        </Sheet>
+      ) : null}
+    </>
   );
 }
