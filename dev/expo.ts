@@ -16,6 +16,8 @@ export function runExpo(
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Otherwise it writes a dev/tsconfig.json, which hides the project's own from editors.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       BROWSER: 'none',
       ...env,
     },
