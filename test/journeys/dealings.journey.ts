@@ -12,6 +12,8 @@ test('typing into an amount replaces what it held', async ({phone}) => {
   await phone.tap('You got', 'All 3,000');
   await phone.field('Private note').focus();
   await phone.field('Amount').focus();
+  // react-native-web selects on a timer and, unlike a phone, even if a key has come first.
+  await phone.page.waitForFunction(() => String(getSelection()) === '3000');
   await phone.page.keyboard.type('250');
   await expect(phone.field('Amount')).toHaveValue('250');
 });
